@@ -1,0 +1,1 @@
+"""Development entry point and stand-ins. A production deployment omits this package."""

@@ -1,0 +1,66 @@
+from datetime import date
+from decimal import Decimal
+from uuid import uuid4
+
+import flask_migrate
+import pytest
+
+from dev.database import create_database, drop_database
+from dev.settings import build_settings
+from tests.api_user import ApiUser
+from twoshores import create_app
+from twoshores.extensions import Base, db
+from twoshores.rates.models import Currency, DailyRate
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    name = f"twoshores_test_{uuid4().hex}"
+    yield create_database(name)
+    drop_database(name)
+
+
+@pytest.fixture(scope="session")
+def migrated_app(database_url):
+    app = create_app(build_settings(database_url))
+    with app.app_context():
+        flask_migrate.upgrade()
+    return app
+
+
+@pytest.fixture
+def app(migrated_app):
+    """The application, on a database that is emptied after the test."""
+    yield migrated_app
+    with migrated_app.app_context():
+        for table in reversed(Base.metadata.sorted_tables):
+            db.session.execute(table.delete())
+        db.session.commit()
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def supported_currencies(app):
+    with app.app_context():
+        for code, name, rate in [("INR", "Indian Rupee", "90"), ("USD", "U.S. Dollar", "1.25")]:
+            db.session.add(Currency(code=code, name=name))
+            db.session.flush()
+            db.session.add(
+                DailyRate(currency=code, rate_date=date(2027, 1, 8), units_per_euro=Decimal(rate))
+            )
+        db.session.commit()
+
+
+@pytest.fixture
+def owner(app, supported_currencies):
+    """A signed-in user whose profile has the currencies EUR and INR."""
+    return ApiUser.create(app, "owner@example.com").create_profile()
+
+
+@pytest.fixture
+def other_user(app, supported_currencies):
+    return ApiUser.create(app, "other@example.com").create_profile()

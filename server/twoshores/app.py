@@ -1,0 +1,48 @@
+"""The application factory."""
+
+from apiflask import APIFlask
+from flask import Response
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from twoshores import health
+from twoshores.config import Settings, build_flask_config, load_settings
+from twoshores.errors import register_error_handlers
+from twoshores.extensions import MIGRATIONS_DIRECTORY, compress, db, migrate
+from twoshores.ledger import routes as ledger_routes
+from twoshores.openapi import document_errors
+from twoshores.sync import routes as sync_routes
+
+BLUEPRINTS = (
+    health.blueprint,
+    ledger_routes.blueprint,
+    sync_routes.blueprint,
+)
+
+
+def create_app(settings: Settings | None = None) -> APIFlask:
+    """Build the application. Without `settings`, they are read from the environment."""
+    settings = settings or load_settings()
+    # The default documentation page loads scripts from a CDN.
+    app = APIFlask("twoshores", title="Two Shores API", version="1.0.0", docs_path=None)
+    app.config.update(build_flask_config(settings))
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    compress.init_app(app)
+
+    register_error_handlers(app)
+    app.spec_processor(document_errors)
+    app.after_request(add_security_headers)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app
+
+
+def add_security_headers(response: Response) -> Response:
+    response.headers["Strict-Transport-Security"] = "max-age=31536000"
+    response.headers["Cache-Control"] = "no-store"
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response

@@ -1,0 +1,32 @@
+"""Authentication of HTTP requests."""
+
+from typing import cast
+from uuid import UUID
+
+from apiflask import APIBlueprint, HTTPTokenAuth
+
+from twoshores.auth.models import Session
+from twoshores.auth.sessions import authenticate_token
+
+token_auth = HTTPTokenAuth()
+token_auth.verify_token(authenticate_token)
+
+
+def create_protected_blueprint(name: str) -> APIBlueprint:
+    """Return a blueprint whose routes all require a session."""
+    blueprint = APIBlueprint(name, __name__)
+
+    @blueprint.before_request
+    @blueprint.auth_required(token_auth)
+    def require_session() -> None:
+        """Run token_auth before each route of the blueprint."""
+
+    return blueprint
+
+
+def get_current_session() -> Session:
+    return cast(Session, token_auth.current_user)
+
+
+def get_current_uid() -> UUID:
+    return get_current_session().owner_uid

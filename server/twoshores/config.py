@@ -1,0 +1,64 @@
+"""Settings, read from environment variables."""
+
+from typing import Any
+
+from flask import current_app
+from pydantic import Field, HttpUrl, PostgresDsn, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MAX_JSON_BODY_BYTES = 64 * 1024
+
+
+class Settings(BaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: PostgresDsn
+    secret_key: str = Field(min_length=32, repr=False)
+    public_url: HttpUrl
+    trusted_proxy_count: int = Field(default=0, ge=0)
+
+    mail_server: str
+    mail_port: int
+    mail_use_tls: bool = True
+    mail_default_sender: str
+    mail_username: str | None = None
+    mail_password: str | None = Field(default=None, repr=False)
+
+    rates_feed_url: HttpUrl = HttpUrl(
+        "https://tassidicambio.bancaditalia.it/terzevalute-wf-web/rest/v1.0/dailyRates"
+    )
+    socketio_message_queue: str | None = None
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with a message that names each invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit(f"Invalid environment variables. {'; '.join(problems)}") from None
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.config["SETTINGS"]
+    return settings
+
+
+def build_flask_config(settings: Settings) -> dict[str, Any]:
+    return {
+        "SETTINGS": settings,
+        "SECRET_KEY": settings.secret_key,
+        "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
+        "SQLALCHEMY_DATABASE_URI": str(settings.database_url),
+        # hide_parameters keeps amounts and notes out of logged exceptions.
+        "SQLALCHEMY_ENGINE_OPTIONS": {"pool_size": 10, "max_overflow": 0, "hide_parameters": True},
+        "COMPRESS_ALGORITHM": "gzip",
+        "COMPRESS_LEVEL": 3,
+        "OPENAPI_VERSION": "3.1.0",
+        # document_errors adds the one error shape to every operation instead.
+        "AUTO_404_RESPONSE": False,
+        "AUTO_AUTH_ERROR_RESPONSE": False,
+        "AUTO_VALIDATION_ERROR_RESPONSE": False,
+    }

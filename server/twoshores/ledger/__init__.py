@@ -1,0 +1,1 @@
+"""The profile and the financial records of a user."""

@@ -1,0 +1,101 @@
+"""Idempotent writes, the same for every record type."""
+
+from typing import Any
+from uuid import UUID, uuid4
+
+from twoshores.clock import get_current_time
+from twoshores.errors import ForbiddenError, NotFoundError
+from twoshores.extensions import db
+from twoshores.ledger.record_type import RecordT, RecordType, WriteContext
+from twoshores.ledger.references import build_deleted_error, resolve_references
+from twoshores.ledger.schemas import RecordWrite
+from twoshores.sync.changes import ChangeSet, begin_changes
+from twoshores.sync.models import Record, Tombstone
+
+
+def save_record(
+    owner_uid: UUID,
+    record_type: RecordType[RecordT],
+    record_id: UUID,
+    write: RecordWrite,
+    *,
+    is_partial: bool = False,
+) -> RecordT | None:
+    """Create or replace a record or, with `is_partial`, change only the fields set in `write`.
+
+    Returns None if the request is a repeat and its record has been deleted since.
+    """
+    if write.owner_uid not in (None, owner_uid):
+        raise ForbiddenError("ownerUid is another user", "owner_uid")
+    changes = begin_changes(owner_uid)
+    if processed := changes.find_processed_request(write.client_request_id):
+        return find_record(owner_uid, record_type.model, processed.record_id or record_id)
+    changes.require_reset_count(write.reset_count)
+
+    client_request_id = write.client_request_id or uuid4()
+    values = collect_values(write, is_partial=is_partial)
+    if is_partial:
+        record = get_record(owner_uid, record_type.model, record_id)
+    elif existing_record := find_record(owner_uid, record_type.model, record_id):
+        record = existing_record
+    else:
+        created_at = write.created_at or get_current_time()
+        record = record_type.model(id=record_id, owner_uid=owner_uid, created_at=created_at)
+        values["client_request_id"] = client_request_id
+
+    apply_values(changes, record_type, record, values)
+    changes.commit(client_request_id, record_id)
+    return record
+
+
+def apply_values(
+    changes: ChangeSet, record_type: RecordType[RecordT], record: RecordT, values: dict[str, Any]
+) -> None:
+    for attribute, value in values.items():
+        if attribute in record.__table__.columns:
+            setattr(record, attribute, value)
+    record_type.before_save(record, WriteContext(changes, resolve_references(record), values))
+    changes.save(record)
+
+
+def delete_record(owner_uid: UUID, record_type: RecordType[RecordT], record_id: UUID) -> None:
+    """Delete a record with its cascade. Deleting a missing record succeeds."""
+    changes = begin_changes(owner_uid)
+    record = find_record(owner_uid, record_type.model, record_id)
+    if record is None:
+        return
+    if record_type.before_delete:
+        record_type.before_delete(record, changes)
+    changes.delete_where(record_type.model, record_type.model.id == record_id)
+    changes.commit()
+
+
+def find_record(owner_uid: UUID, model: type[RecordT], record_id: UUID) -> RecordT | None:
+    """Return the record or None. Raises a 403 error if it belongs to another user."""
+    record = db.session.get(model, record_id)
+    if record is not None and record.owner_uid != owner_uid:
+        raise ForbiddenError(f"Record {record_id} belongs to another user")
+    return record
+
+
+def get_record(owner_uid: UUID, model: type[RecordT], record_id: UUID) -> RecordT:
+    """Return the record. Raises a 410 error if it was deleted, and 404 if it never existed."""
+    if record := find_record(owner_uid, model, record_id):
+        return record
+    if is_deleted(owner_uid, model, record_id):
+        raise build_deleted_error(record_id)
+    raise NotFoundError(f"Record {record_id} does not exist")
+
+
+def is_deleted(owner_uid: UUID, model: type[Record], record_id: UUID) -> bool:
+    return db.session.get(Tombstone, (owner_uid, record_id, model.type_name)) is not None
+
+
+def collect_values(write: RecordWrite, *, is_partial: bool) -> dict[str, Any]:
+    """Return the record's values in `write`, with a rule's template flattened into them."""
+    excluded = {"id", *RecordWrite.model_fields}
+    if is_partial:
+        excluded |= type(write).model_fields.keys() - write.model_fields_set
+    values = write.model_dump(exclude=excluded)
+    template: dict[str, Any] = values.pop("template", {})
+    return values | template

@@ -1,0 +1,1 @@
+"""Change stamping and incremental download."""
