@@ -38,7 +38,7 @@ REFERENCED_MODELS: dict[str, type[Record]] = {
 
 IDS = any_(bindparam("ids", type_=ARRAY(Uuid)))
 NO_CURRENCY = cast(null(), Text)
-TARGETS_QUERY: CompoundSelect[Any] = union_all(
+TARGETS_QUERY: CompoundSelect[*tuple[Any, ...]] = union_all(
     select(Tombstone.type, Tombstone.id, Tombstone.owner_uid, NO_CURRENCY, literal(True)).where(
         Tombstone.owner_uid == bindparam("owner_uid"), Tombstone.id == IDS
     ),
