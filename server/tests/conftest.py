@@ -8,7 +8,9 @@ import pytest
 from dev.database import create_database, drop_database
 from dev.settings import build_settings
 from tests.api_user import ApiUser
+from tests.mailbox import Mailbox, run_smtp_server
 from twoshores import create_app
+from twoshores.clock import get_current_time
 from twoshores.extensions import Base, db
 from twoshores.rates.models import Currency, DailyRate
 
@@ -21,8 +23,22 @@ def database_url():
 
 
 @pytest.fixture(scope="session")
-def migrated_app(database_url):
-    app = create_app(build_settings(database_url))
+def smtp_server():
+    with run_smtp_server(Mailbox()) as server:
+        yield server
+
+
+@pytest.fixture
+def mailbox(smtp_server):
+    """The messages that the application delivers by SMTP during the test."""
+    smtp_server.handler.reset()
+    yield smtp_server.handler
+    smtp_server.handler.reset()
+
+
+@pytest.fixture(scope="session")
+def migrated_app(database_url, smtp_server):
+    app = create_app(build_settings(database_url, mail_port=smtp_server.port))
     with app.app_context():
         flask_migrate.upgrade()
     return app
@@ -64,3 +80,9 @@ def owner(app, supported_currencies):
 @pytest.fixture
 def other_user(app, supported_currencies):
     return ApiUser.create(app, "other@example.com").create_profile()
+
+
+@pytest.fixture
+def advance_time(time_machine):
+    """A function that moves the running clock forward by a timedelta."""
+    return lambda duration: time_machine.move_to(get_current_time() + duration)

@@ -5,14 +5,18 @@ from flask import Response
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from twoshores import health
+from twoshores.auth import routes as auth_routes
 from twoshores.config import Settings, build_flask_config, load_settings
 from twoshores.errors import register_error_handlers
 from twoshores.extensions import MIGRATIONS_DIRECTORY, compress, db, migrate
 from twoshores.ledger import routes as ledger_routes
+from twoshores.mail import mail
 from twoshores.openapi import document_errors
 from twoshores.sync import routes as sync_routes
 
 BLUEPRINTS = (
+    auth_routes.blueprint,
+    auth_routes.public_blueprint,
     health.blueprint,
     ledger_routes.blueprint,
     sync_routes.blueprint,
@@ -32,6 +36,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     compress.init_app(app)
+    mail.init_app(app)
 
     register_error_handlers(app)
     app.spec_processor(document_errors)

@@ -26,6 +26,14 @@ class ErrorCode(StrEnum):
 
     # Sign-in
     ACCOUNT_DELETED = "account_deleted"
+    INVALID_CODE = "invalid_code"
+    INVALID_PASSKEY = "invalid_passkey"
+    PASSKEY_EXISTS = "passkey_exists"
+    MAIL_UNAVAILABLE = "mail_unavailable"
+
+    # PIN
+    WRONG_PIN = "wrong_pin"
+    FRESH_SIGN_IN_REQUIRED = "fresh_sign_in_required"
 
     # Records
     RECORD_DELETED = "record_deleted"

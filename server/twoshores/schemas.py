@@ -4,6 +4,7 @@ import re
 from datetime import UTC, date, datetime
 from typing import Annotated
 
+from email_validator import validate_email
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -57,6 +58,12 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def normalize_email(value: str) -> str:
+    """Return the lower-case ASCII form. Flask-Mail cannot deliver to a non-ASCII local part."""
+    address = validate_email(value, allow_smtputf8=False, check_deliverability=False)
+    return f"{address.local_part}@{address.ascii_domain}".lower()
+
+
 # Every string that a client chooses freely must use this validator.
 StorableText = BeforeValidator(reject_unstorable_text)
 
@@ -64,6 +71,13 @@ Name = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=40), StorableText
 ]
 Note = Annotated[str, StringConstraints(max_length=200), StorableText]
+Email = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=254),
+    Field(json_schema_extra={"format": "email"}),
+    StorableText,
+    AfterValidator(normalize_email),
+]
 CurrencyCode = Annotated[str, Field(pattern=r"^[A-Z]{3}$")]
 CalendarDate = Annotated[
     date, BeforeValidator(require_iso_date), AfterValidator(require_supported_date)

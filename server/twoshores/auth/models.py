@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from twoshores.clock import get_current_time
@@ -38,3 +38,53 @@ class Session(OwnedByUser, Base):
     app_name: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     last_active_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class EmailCode(Base):
+    """A sign-in code. The row outlives the code, because the sending limits count it."""
+
+    __tablename__ = "email_codes"
+    __table_args__ = (Index(None, "email", "created_at"),)
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    email: Mapped[str]
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    is_sent: Mapped[bool] = mapped_column(default=False)
+    is_used: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class ClientRequest(Base):
+    """A request to a public route. `key` is a keyed hash of the action and the client's IP."""
+
+    __tablename__ = "client_requests"
+    __table_args__ = (Index(None, "key", "created_at"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    key: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class Passkey(OwnedByUser, Base):
+    __tablename__ = "passkeys"
+    __table_args__ = (Index(None, "owner_uid"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    credential_id: Mapped[bytes] = mapped_column(unique=True)
+    public_key: Mapped[bytes]
+    sign_count: Mapped[int] = mapped_column(BigInteger)
+    device_name: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    last_used_at: Mapped[datetime | None]
+
+
+class PasskeyChallenge(Base):
+    """A single-use challenge: for registration if it has an owner, otherwise for sign-in."""
+
+    __tablename__ = "passkey_challenges"
+    __table_args__ = (Index(None, "owner_uid"),)
+
+    challenge: Mapped[bytes] = mapped_column(primary_key=True)
+    owner_uid: Mapped[UUID | None] = mapped_column(ForeignKey("users.uid", ondelete="CASCADE"))
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

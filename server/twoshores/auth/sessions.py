@@ -5,17 +5,21 @@ from http import HTTPStatus
 from uuid import UUID
 
 import jwt
-from sqlalchemy import update
+from blinker import Signal
+from sqlalchemy import ColumnElement, delete, select, update
 
+from twoshores.auth import schemas
 from twoshores.auth.models import Session, User
 from twoshores.clock import get_current_time
 from twoshores.config import get_settings
-from twoshores.errors import ApiError, ErrorCode
+from twoshores.errors import ApiError, ErrorCode, ForbiddenError
 from twoshores.extensions import db
 
 TOKEN_ALGORITHM = "HS256"
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 LAST_ACTIVE_RESOLUTION = timedelta(minutes=1)
+
+session_ended = Signal("Sent after a commit, with the id of the deleted session as the sender.")
 
 
 def create_session(owner_uid: UUID, device_name: str, app_name: str) -> str:
@@ -49,6 +53,44 @@ def authenticate_token(token: str) -> Session:
         )
         db.session.commit()
     return session
+
+
+def list_sessions(current_session: Session) -> list[schemas.Session]:
+    sessions = db.session.scalars(
+        select(Session)
+        .where(Session.owner_uid == current_session.owner_uid, ~build_expiry_condition())
+        .order_by(Session.last_active_at.desc())
+    )
+    return [
+        schemas.Session(
+            id=session.id,
+            uid=session.owner_uid,
+            device_name=session.device_name,
+            app_name=session.app_name,
+            last_active_at=session.last_active_at,
+            is_current=session.id == current_session.id,
+        )
+        for session in sessions
+    ]
+
+
+def end_session(owner_uid: UUID, session_id: UUID) -> None:
+    """Revoke a session. Ending a missing session succeeds."""
+    session = db.session.get(Session, session_id)
+    if session is not None and session.owner_uid != owner_uid:
+        raise ForbiddenError(f"Session {session_id} belongs to another user")
+    end_sessions_where(Session.id == session_id)
+
+
+def end_sessions_where(condition: ColumnElement[bool]) -> None:
+    session_ids = db.session.scalars(delete(Session).where(condition).returning(Session.id)).all()
+    db.session.commit()
+    for session_id in session_ids:
+        session_ended.send(session_id)
+
+
+def build_expiry_condition() -> ColumnElement[bool]:
+    return Session.last_active_at < get_current_time() - SESSION_IDLE_TIMEOUT
 
 
 def load_signing_key() -> jwt.Key:
