@@ -12,6 +12,7 @@ from twoshores.extensions import MIGRATIONS_DIRECTORY, compress, db, migrate
 from twoshores.ledger import routes as ledger_routes
 from twoshores.mail import mail
 from twoshores.openapi import document_errors
+from twoshores.receipts import routes as receipt_routes
 from twoshores.sync import routes as sync_routes
 
 BLUEPRINTS = (
@@ -19,6 +20,7 @@ BLUEPRINTS = (
     auth_routes.public_blueprint,
     health.blueprint,
     ledger_routes.blueprint,
+    receipt_routes.blueprint,
     sync_routes.blueprint,
 )
 

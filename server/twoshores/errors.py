@@ -47,6 +47,12 @@ class ErrorCode(StrEnum):
     BUDGET_EXISTS = "budget_exists"
     PAYEE_EXISTS = "payee_exists"
 
+    # Receipts
+    IMAGE_UNSUPPORTED = "image_unsupported"
+    IMAGE_CORRUPT = "image_corrupt"
+    IMAGE_TOO_MANY_PIXELS = "image_too_many_pixels"
+    RECEIPT_STORAGE_FULL = "receipt_storage_full"
+
     # Rates
     CURRENCY_UNSUPPORTED = "currency_unsupported"
 

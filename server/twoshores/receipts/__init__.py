@@ -1,0 +1,1 @@
+"""One photo for each transaction."""
