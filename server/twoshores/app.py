@@ -9,9 +9,12 @@ from twoshores.auth import routes as auth_routes
 from twoshores.config import Settings, build_flask_config, load_settings
 from twoshores.errors import register_error_handlers
 from twoshores.extensions import MIGRATIONS_DIRECTORY, compress, db, migrate
+from twoshores.jobs import jobs_cli
 from twoshores.ledger import routes as ledger_routes
 from twoshores.mail import mail
 from twoshores.openapi import document_errors
+from twoshores.rates import routes as rates_routes
+from twoshores.rates.commands import rates_cli
 from twoshores.receipts import routes as receipt_routes
 from twoshores.sync import routes as sync_routes
 
@@ -21,6 +24,7 @@ BLUEPRINTS = (
     health.blueprint,
     ledger_routes.blueprint,
     receipt_routes.blueprint,
+    rates_routes.blueprint,
     sync_routes.blueprint,
 )
 
@@ -45,6 +49,8 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app.after_request(add_security_headers)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
+    app.cli.add_command(jobs_cli)
+    app.cli.add_command(rates_cli)
     return app
 
 

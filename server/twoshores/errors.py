@@ -55,6 +55,7 @@ class ErrorCode(StrEnum):
 
     # Rates
     CURRENCY_UNSUPPORTED = "currency_unsupported"
+    RATE_UNAVAILABLE = "rate_unavailable"
 
 
 DEFAULT_CODES: dict[int, ErrorCode] = {

@@ -1,7 +1,7 @@
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from twoshores.extensions import Base
@@ -16,6 +16,7 @@ class Currency(Base):
 
     code: Mapped[str] = mapped_column(primary_key=True)
     name: Mapped[str]
+    countries: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
 
 
 class DailyRate(Base):
@@ -25,3 +26,13 @@ class DailyRate(Base):
     currency: Mapped[str] = mapped_column(ForeignKey("currencies.code"), primary_key=True)
     rate_date: Mapped[date] = mapped_column(primary_key=True)
     units_per_euro: Mapped[Decimal]
+
+
+class BackfillDay(Base):
+    """A past day that the backfill has requested. A day without rates is complete too."""
+
+    __tablename__ = "backfill_days"
+
+    rate_date: Mapped[date] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    is_complete: Mapped[bool]
