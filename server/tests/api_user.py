@@ -1,6 +1,6 @@
 """A signed-in test client, with factories that create valid records through the API."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from twoshores.auth.models import User
 from twoshores.auth.sessions import create_session
@@ -26,6 +26,13 @@ class ApiUser:
             db.session.add(user)
             db.session.flush()
             return cls(app, str(user.uid), email, create_session(user.uid, "Phone", "Two Shores"))
+
+    def add_session(self, device_name="Tablet"):
+        """Return the same user, signed in on another device."""
+        app = self.client.application
+        with app.app_context():
+            token = create_session(UUID(self.uid), device_name, "Two Shores")
+        return ApiUser(app, self.uid, self.email, token)
 
     def create_profile(self, host_currency="EUR", home_currency="INR"):
         body = {"hostCurrency": host_currency, "homeCurrency": home_currency}

@@ -7,22 +7,27 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from twoshores import health
 from twoshores.auth import routes as auth_routes
 from twoshores.config import Settings, build_flask_config, load_settings
+from twoshores.deletion import routes as deletion_routes
 from twoshores.errors import register_error_handlers
 from twoshores.extensions import MIGRATIONS_DIRECTORY, compress, db, migrate
 from twoshores.jobs import jobs_cli
 from twoshores.ledger import routes as ledger_routes
 from twoshores.mail import mail
 from twoshores.openapi import document_errors
+from twoshores.pin import routes as pin_routes
 from twoshores.rates import routes as rates_routes
 from twoshores.rates.commands import rates_cli
 from twoshores.receipts import routes as receipt_routes
 from twoshores.sync import routes as sync_routes
+from twoshores.sync.live import register_live_updates
 
 BLUEPRINTS = (
     auth_routes.blueprint,
     auth_routes.public_blueprint,
+    deletion_routes.blueprint,
     health.blueprint,
     ledger_routes.blueprint,
+    pin_routes.blueprint,
     receipt_routes.blueprint,
     rates_routes.blueprint,
     sync_routes.blueprint,
@@ -43,6 +48,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     compress.init_app(app)
     mail.init_app(app)
+    register_live_updates(app, settings)
 
     register_error_handlers(app)
     app.spec_processor(document_errors)

@@ -1,0 +1,1 @@
+"""Deleting all data, or the whole user."""
