@@ -100,6 +100,19 @@ class ApiUser:
         }
         return require_success(self.put("recurring-rules", **defaults | fields))
 
+    def create_one_record_per_type(self):
+        """Return the records by the first segment of their URL path."""
+        account, category = self.create_account(), self.create_category()
+        return {
+            "accounts": account,
+            "budgets": self.create_budget(category),
+            "categories": category,
+            "loans": self.create_loan(account),
+            "payees": require_success(self.put("payees", name=generate_id())),
+            "recurring-rules": self.create_recurring_rule(account),
+            "transactions": self.create_transaction(account),
+        }
+
 
 def require_success(response):
     assert response.status_code == 200, response.json

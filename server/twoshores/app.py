@@ -11,6 +11,7 @@ from twoshores.deletion import routes as deletion_routes
 from twoshores.errors import register_error_handlers
 from twoshores.extensions import MIGRATIONS_DIRECTORY, compress, db, migrate
 from twoshores.jobs import jobs_cli
+from twoshores.json_provider import JsonProvider
 from twoshores.ledger import routes as ledger_routes
 from twoshores.mail import mail
 from twoshores.openapi import document_errors
@@ -39,6 +40,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     settings = settings or load_settings()
     # The default documentation page loads scripts from a CDN.
     app = APIFlask("twoshores", title="Two Shores API", version="1.0.0", docs_path=None)
+    app.json = JsonProvider(app)
     app.config.update(build_flask_config(settings))
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count

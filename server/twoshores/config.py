@@ -1,10 +1,12 @@
 """Settings, read from environment variables."""
 
-from typing import Any
+from typing import Annotated, Any
 
 from flask import current_app
-from pydantic import Field, HttpUrl, PostgresDsn, ValidationError
+from pydantic import AfterValidator, Field, HttpUrl, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from twoshores.database_url import parse_database_url, validate_database_url
 
 MAX_JSON_BODY_BYTES = 64 * 1024
 
@@ -14,13 +16,13 @@ class Settings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    database_url: PostgresDsn
+    database_url: Annotated[str, AfterValidator(validate_database_url)] = Field(repr=False)
     secret_key: str = Field(min_length=32, repr=False)
     public_url: HttpUrl
     trusted_proxy_count: int = Field(default=0, ge=0)
 
     mail_server: str
-    mail_port: int
+    mail_port: int = Field(ge=1, le=65535)
     mail_use_tls: bool = True
     mail_default_sender: str
     mail_username: str | None = None
@@ -51,9 +53,16 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         "SETTINGS": settings,
         "SECRET_KEY": settings.secret_key,
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
-        "SQLALCHEMY_DATABASE_URI": str(settings.database_url),
-        # hide_parameters keeps amounts and notes out of logged exceptions.
-        "SQLALCHEMY_ENGINE_OPTIONS": {"pool_size": 10, "max_overflow": 0, "hide_parameters": True},
+        "SQLALCHEMY_DATABASE_URI": parse_database_url(settings.database_url),
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": 10,
+            "max_overflow": 0,
+            "pool_timeout": 10,
+            # Replaces the connections that a restart of PostgreSQL closed.
+            "pool_pre_ping": True,
+            # Keeps amounts and notes out of logged exceptions.
+            "hide_parameters": True,
+        },
         "COMPRESS_ALGORITHM": "gzip",
         "COMPRESS_LEVEL": 3,
         "OPENAPI_VERSION": "3.1.0",

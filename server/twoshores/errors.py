@@ -4,9 +4,9 @@ from enum import StrEnum
 from http import HTTPStatus
 
 from apiflask import APIFlask, HTTPError
-from flask import Response, current_app, jsonify
+from flask import Response, current_app, jsonify, request
 from pydantic.alias_generators import to_camel
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError, IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from twoshores.schemas import ApiSchema
@@ -20,6 +20,7 @@ class ErrorCode(StrEnum):
     UNAUTHORIZED = "unauthorized"
     FORBIDDEN = "forbidden"
     NOT_FOUND = "not_found"
+    CONFLICT = "conflict"
     TOO_LARGE = "too_large"
     RATE_LIMITED = "rate_limited"
     UNAVAILABLE = "unavailable"
@@ -108,7 +109,8 @@ class NotFoundError(ApiError):
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(render_http_error)
     app.register_error_handler(ApiError, render_api_error)
-    app.register_error_handler(OperationalError, render_database_error)
+    app.register_error_handler(IntegrityError, render_integrity_error)
+    app.register_error_handler(DBAPIError, render_database_error)
     app.register_error_handler(PoolTimeoutError, render_database_error)
 
 
@@ -135,7 +137,25 @@ def render_http_error(error: HTTPError) -> Response:
     return response
 
 
-def render_database_error(error: Exception) -> Response:
-    current_app.logger.error("Database unavailable: %s", type(error).__name__)
-    body = ErrorBody(code=ErrorCode.UNAVAILABLE, message="The database is unavailable")
-    return render_error(HTTPStatus.SERVICE_UNAVAILABLE, body)
+def render_integrity_error(error: IntegrityError) -> Response:
+    """A constraint decided a race, such as that of two users for one id."""
+    log_database_error(error)
+    body = ErrorBody(code=ErrorCode.CONFLICT, message="The write conflicts with a concurrent one")
+    return render_error(HTTPStatus.CONFLICT, body)
+
+
+def render_database_error(error: DBAPIError | PoolTimeoutError) -> Response:
+    log_database_error(error)
+    is_outage = isinstance(error, OperationalError | PoolTimeoutError)
+    status = HTTPStatus.SERVICE_UNAVAILABLE if is_outage else HTTPStatus.INTERNAL_SERVER_ERROR
+    body = ErrorBody(code=ErrorCode.UNAVAILABLE, message="The database request failed")
+    return render_error(status, body)
+
+
+def log_database_error(error: DBAPIError | PoolTimeoutError) -> None:
+    """Log the error's class. Its message can quote a row, unless the connection failed."""
+    cause = error.orig if isinstance(error, DBAPIError) else error
+    reason = str(cause) if isinstance(error, OperationalError) else ""
+    current_app.logger.error(
+        "%s in %s %s", type(cause).__name__, request.endpoint, reason.partition("\n")[0]
+    )

@@ -1,7 +1,7 @@
 """The base schema and the field types that all areas share."""
 
 import re
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time
 from typing import Annotated
 
 from email_validator import validate_email
@@ -18,6 +18,8 @@ from pydantic.alias_generators import to_camel
 
 MIN_DATE = date(1970, 1, 1)
 MAX_DATE = date(2099, 12, 31)
+MIN_TIMESTAMP = datetime.combine(MIN_DATE, time.min, UTC)
+MAX_TIMESTAMP = datetime.combine(MAX_DATE, time.max, UTC)
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 ISO_DATE = re.compile(r"\d{4}-\d{2}-\d{2}")
 
@@ -30,6 +32,8 @@ class ApiSchema(BaseModel):
         validate_by_name=True,
         from_attributes=True,
         use_attribute_docstrings=True,
+        # Keeps amounts and notes out of logged exceptions.
+        hide_input_in_errors=True,
     )
 
 
@@ -54,7 +58,8 @@ def require_supported_date(value: date) -> date:
 
 
 def convert_to_utc(value: datetime) -> datetime:
-    require_supported_date(value.date())
+    if not MIN_TIMESTAMP <= value <= MAX_TIMESTAMP:
+        raise ValueError(f"timestamp must be between {MIN_DATE} and {MAX_DATE} in UTC")
     return value.astimezone(UTC)
 
 

@@ -1,12 +1,12 @@
 """Each record type declares its fields once; its request and response schemas extend them."""
 
 from collections.abc import Mapping
-from datetime import datetime
 from decimal import Decimal
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import (
+    AfterValidator,
     AliasChoices,
     Field,
     PlainSerializer,
@@ -21,6 +21,7 @@ from twoshores.schemas import ApiSchema, CalendarDate, CurrencyCode, Name, Note,
 MAX_AMOUNT_MINOR = 1_000_000_000_00
 MAX_BALANCE_MINOR = 1_000_000_000_000_00
 MAX_TERM_MONTHS = 600
+MAX_USE_COUNT = 1_000_000_000
 
 Amount = Annotated[int, Field(strict=True, gt=0, le=MAX_AMOUNT_MINOR)]
 Balance = Annotated[int, Field(strict=True, ge=-MAX_BALANCE_MINOR, le=MAX_BALANCE_MINOR)]
@@ -29,6 +30,8 @@ NonNegativeBalance = Annotated[int, Field(strict=True, ge=0, le=MAX_BALANCE_MINO
 Percentage = Annotated[
     Decimal,
     Field(ge=0, le=100, decimal_places=4),
+    # Removes what the pattern below does not allow: the sign of -0, and trailing zeros.
+    AfterValidator(lambda value: abs(value).normalize()),
     PlainSerializer(lambda value: format(value, "f"), return_type=str, when_used="json"),
     WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,3}(\.[0-9]{1,4})?$"}),
 ]
@@ -55,7 +58,7 @@ class StoredRecord(ApiSchema):
     id: UUID
     owner_uid: UUID
     created_at: Timestamp
-    updated_at: datetime
+    updated_at: Timestamp
 
 
 def create_patch_schema(input_schema: type[RecordWrite]) -> type[RecordWrite]:
@@ -103,7 +106,7 @@ class Category(CategoryFields, StoredRecord): ...
 class PayeeFields(ApiSchema):
     name: Name
     last_category_id: UUID | None = None
-    use_count: Annotated[int, Field(strict=True, ge=0, le=1_000_000_000)] = 0
+    use_count: Annotated[int, Field(strict=True, ge=0, le=MAX_USE_COUNT)] = 0
 
 
 class PayeeInput(PayeeFields, RecordWrite): ...

@@ -60,13 +60,17 @@ def apply_values(
 
 def delete_record(owner_uid: UUID, record_type: RecordType[RecordT], record_id: UUID) -> None:
     """Delete a record with its cascade. Deleting a missing record succeeds."""
+    model = record_type.model
     changes = begin_changes(owner_uid)
-    record = find_record(owner_uid, record_type.model, record_id)
-    if record is None:
+    if record := find_record(owner_uid, model, record_id):
+        if record_type.before_delete:
+            record_type.before_delete(record, changes)
+        changes.delete_where(model, model.id == record_id)
+    elif is_deleted(owner_uid, model, record_id):
         return
-    if record_type.before_delete:
-        record_type.before_delete(record, changes)
-    changes.delete_where(record_type.model, record_type.model.id == record_id)
+    else:
+        # The request that creates the record may have timed out on the device and still arrive.
+        changes.save(Tombstone(owner_uid=owner_uid, id=record_id, type=model.type_name))
     changes.commit()
 
 

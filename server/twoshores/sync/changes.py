@@ -32,7 +32,8 @@ class ChangeSet:
         self._last_stamp = get_current_time()
         if owner.last_changed_at is not None:
             self._last_stamp = max(self._last_stamp, owner.last_changed_at)
-        self._first_stamp = self._last_stamp + STAMP_STEP
+        # A commit that changes no row makes this value the cursor, so the range includes it.
+        self._first_stamp = self._last_stamp
 
     def find_processed_request(self, client_request_id: UUID | None) -> ProcessedRequest | None:
         if client_request_id is None:
@@ -122,5 +123,10 @@ def begin_changes(owner_uid: UUID) -> ChangeSet:
         User, owner_uid, with_for_update={"key_share": True}, populate_existing=True
     )
     if owner is None:
-        raise ApiError(HTTPStatus.UNAUTHORIZED, ErrorCode.ACCOUNT_DELETED, "The user was deleted")
+        raise build_user_deleted_error()
     return ChangeSet(owner)
+
+
+def build_user_deleted_error() -> ApiError:
+    """Return the error for a user who was deleted after the request was authenticated."""
+    return ApiError(HTTPStatus.UNAUTHORIZED, ErrorCode.ACCOUNT_DELETED, "The user was deleted")

@@ -9,6 +9,7 @@ from sqlalchemy import Connection, bindparam, func, literal, select, union_all
 from twoshores.auth.models import User
 from twoshores.extensions import db
 from twoshores.ledger import models as ledger
+from twoshores.sync.changes import build_user_deleted_error
 from twoshores.sync.models import ProcessedRequest, SyncedRow, Tombstone
 from twoshores.sync.schemas import SyncPage
 
@@ -87,9 +88,10 @@ ROW_QUERIES = {
 def read_page(owner_uid: UUID, since: datetime | None) -> SyncPage:
     """Return the first PAGE_SIZE changes after `since`, read from one snapshot."""
     connection = begin_snapshot()
-    last_changed_at, reset_count, reset_at = connection.execute(
-        OWNER_QUERY, {"owner_uid": owner_uid}
-    ).one()
+    owner = connection.execute(OWNER_QUERY, {"owner_uid": owner_uid}).first()
+    if owner is None:
+        raise build_user_deleted_error()
+    last_changed_at, reset_count, reset_at = owner
     since = since or INITIAL_CURSOR
     if since == (last_changed_at or INITIAL_CURSOR):
         return SyncPage(next_cursor=format_cursor(since), reset_count=reset_count)

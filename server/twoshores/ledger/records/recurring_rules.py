@@ -22,7 +22,7 @@ def validate_rule(rule: RecurringRule, context: WriteContext) -> None:
 
 def advance_rule(rule: RecurringRule, next_due: date) -> None:
     """Move the rule to `next_due` unless it is further already, as after a Post elsewhere."""
-    rule.next_due = max(rule.next_due, next_due)
+    rule.next_due = max(rule.next_due, next_due, rule.start_date)
     if rule.end_date is not None and rule.next_due > rule.end_date:
         rule.status = "ended"
 

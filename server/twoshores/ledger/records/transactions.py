@@ -17,10 +17,10 @@ def validate_transaction(transaction: Transaction, context: WriteContext) -> Non
         message = "isAdjustment is not allowed on a transfer or remittance"
         raise InvalidFieldError("is_adjustment", message)
 
-    assign_named_payee(transaction, context)
+    named_payee = assign_named_payee(transaction, context)
     if transaction.payee_id and is_new(transaction):
-        payee = db.session.get_one(Payee, transaction.payee_id)
-        payee.use_count += 1
+        payee = named_payee or db.session.get_one(Payee, transaction.payee_id)
+        payee.use_count = min(payee.use_count + 1, schemas.MAX_USE_COUNT)
         payee.last_category_id = transaction.category_id or payee.last_category_id
         context.changes.save(payee)
 

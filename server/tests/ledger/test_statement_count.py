@@ -1,0 +1,49 @@
+import pytest
+from sqlalchemy import event
+
+from twoshores.extensions import db
+
+REQUESTS = {
+    "save": lambda user, records: user.post_transaction(records["accounts"], payeeName="Kiosk"),
+    "patch": lambda user, records: user.patch("transactions", records["transactions"], note="x"),
+    "sync": lambda user, _records: user.client.get("/sync"),
+    **{
+        f"delete-{path}": lambda user, records, path=path: user.delete(path, records[path])
+        for path in ["categories", "payees", "loans", "recurring-rules"]
+    },
+    "delete-accounts": lambda user, records: (
+        user.delete("loans", records["loans"]) and user.delete("accounts", records["accounts"])
+    ),
+}
+
+
+def count_statements(app, user, send_request, transaction_count):
+    records = user.create_one_record_per_type()
+    for _ in range(transaction_count):
+        user.create_transaction(
+            records["accounts"],
+            categoryId=records["categories"]["id"],
+            payeeId=records["payees"]["id"],
+            loanId=records["loans"]["id"],
+            recurringId=records["recurring-rules"]["id"],
+        )
+    with app.app_context():
+        engine = db.engine
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(engine, "before_cursor_execute", record_statement)
+    response = send_request(user, records)
+    event.remove(engine, "before_cursor_execute", record_statement)
+    assert response.status_code in (200, 204)
+    return len(statements)
+
+
+@pytest.mark.parametrize("request_name", REQUESTS)
+def test_statement_count_does_not_grow_with_the_row_count(app, owner, other_user, request_name):
+    small_count = count_statements(app, owner, REQUESTS[request_name], transaction_count=1)
+    large_count = count_statements(app, other_user, REQUESTS[request_name], transaction_count=8)
+
+    assert large_count == small_count
