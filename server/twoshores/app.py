@@ -10,6 +10,7 @@ from twoshores.config import Settings, build_flask_config, load_settings
 from twoshores.deletion import routes as deletion_routes
 from twoshores.errors import register_error_handlers
 from twoshores.extensions import MIGRATIONS_DIRECTORY, compress, db, migrate
+from twoshores.family import routes as family_routes
 from twoshores.jobs import jobs_cli
 from twoshores.json_provider import JsonProvider
 from twoshores.ledger import routes as ledger_routes
@@ -26,6 +27,7 @@ BLUEPRINTS = (
     auth_routes.blueprint,
     auth_routes.public_blueprint,
     deletion_routes.blueprint,
+    family_routes.blueprint,
     health.blueprint,
     ledger_routes.blueprint,
     pin_routes.blueprint,

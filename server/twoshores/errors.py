@@ -48,6 +48,11 @@ class ErrorCode(StrEnum):
     BUDGET_EXISTS = "budget_exists"
     PAYEE_EXISTS = "payee_exists"
 
+    # Family
+    INVITE_TO_SELF = "invite_to_self"
+    INVITE_NOT_PENDING = "invite_not_pending"
+    VIEWER_LIMIT_REACHED = "viewer_limit_reached"
+
     # Receipts
     IMAGE_UNSUPPORTED = "image_unsupported"
     IMAGE_CORRUPT = "image_corrupt"

@@ -64,7 +64,9 @@ def test_deletion_syncs_and_can_be_repeated(owner, transaction):
     assert get_error(owner.client.get(path)) == (404, "not_found", None)
 
 
-@pytest.mark.parametrize("path", ["/transactions/{id}", "/accounts/{accountId}"])
+@pytest.mark.parametrize(
+    "path", ["/transactions/{id}", "/accounts/{accountId}", "/data", "/account"]
+)
 def test_receipt_is_deleted_with_its_transaction(app, owner, transaction, path):
     assert upload_receipt(owner, transaction).status_code == 200
 

@@ -5,6 +5,8 @@ from sqlalchemy import delete, select
 from twoshores.auth.models import EmailCode, Session, User
 from twoshores.auth.sessions import session_ended
 from twoshores.extensions import Base, db
+from twoshores.family.links import delete_user_links
+from twoshores.family.signals import notify_users
 from twoshores.ledger.models import Profile
 from twoshores.ledger.records import RECORD_TYPES
 from twoshores.sync.changes import begin_changes
@@ -35,9 +37,11 @@ def delete_user(uid: UUID) -> None:
     db.session.execute(delete(EmailCode).where(EmailCode.email == email))
     owner = begin_changes(uid).owner
     session_ids = db.session.scalars(select(Session.id).where(Session.owner_uid == uid)).all()
+    linked_uids = delete_user_links(uid)
     delete_records(uid)
     db.session.delete(owner)
     db.session.commit()
+    notify_users(linked_uids)
     for session_id in session_ids:
         session_ended.send(session_id)
 

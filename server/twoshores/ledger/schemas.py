@@ -37,6 +37,8 @@ Percentage = Annotated[
 ]
 Month = Annotated[str, Field(pattern=r"^(19[7-9][0-9]|20[0-9]{2})-(0[1-9]|1[0-2])$")]
 Slug = Annotated[str, Field(pattern=r"^[a-z0-9-]{1,40}$")]
+AccountType = Literal["cash", "bank", "card", "savings", "investment", "property", "other"]
+CategoryKind = Literal["expense", "income"]
 TransactionType = Literal["expense", "income", "transfer"]
 
 
@@ -74,7 +76,7 @@ def create_patch_schema(input_schema: type[RecordWrite]) -> type[RecordWrite]:
 
 class AccountFields(ApiSchema):
     name: Name
-    type: Literal["cash", "bank", "card", "savings", "investment", "property", "other"]
+    type: AccountType
     currency: CurrencyCode
     opening_balance_minor: Balance = 0
     is_liability: StrictBool = False
@@ -91,7 +93,7 @@ class Account(AccountFields, StoredRecord): ...
 
 class CategoryFields(ApiSchema):
     name: Name
-    kind: Literal["expense", "income"]
+    kind: CategoryKind
     parent_id: UUID | None = None
     icon: Slug | None = None
     color: Slug | None = None

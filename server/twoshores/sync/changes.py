@@ -5,6 +5,7 @@ therefore locks its owner's row first, and gives each changed row a distinct sta
 owner's last one, so that stamp order is commit order.
 """
 
+from collections.abc import Callable
 from datetime import datetime, timedelta
 from http import HTTPStatus
 from typing import Any
@@ -21,6 +22,7 @@ from twoshores.sync.models import ProcessedRequest, Record, SyncedRow, Tombstone
 
 STAMP_STEP = timedelta(microseconds=1)
 
+changes_committing = Signal("Sent before a commit, with the ChangeSet as the sender.")
 changes_committed = Signal("Sent after a commit, with the ChangeSet as the sender.")
 
 
@@ -29,6 +31,7 @@ class ChangeSet:
 
     def __init__(self, owner: User) -> None:
         self.owner = owner
+        self.after_commit: list[Callable[[], None]] = []
         self._last_stamp = get_current_time()
         if owner.last_changed_at is not None:
             self._last_stamp = max(self._last_stamp, owner.last_changed_at)
@@ -103,8 +106,11 @@ class ChangeSet:
                 last_stamp=self._last_stamp,
             )
         )
+        changes_committing.send(self)
         db.session.commit()
         changes_committed.send(self)
+        for callback in self.after_commit:
+            callback()
 
     def _build_stamp_column(self) -> ColumnElement[datetime]:
         offset = literal(STAMP_STEP).op("*")(func.row_number().over())

@@ -1,0 +1,1 @@
+"""Family links, and the read-only view of shared accounts."""
