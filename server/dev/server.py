@@ -15,11 +15,14 @@ from gevent.event import Event
 from gevent.pywsgi import WSGIServer
 
 from dev.database import create_database, drop_database
+from dev.demo.catalog import DEMO_PIN
+from dev.demo.seed import DEMO_EMAIL, FAMILY_EMAIL, seed_demo
 from dev.mail_catcher import MailCatcher
 from dev.routes import create_dev_blueprint
 from dev.sample_rates import create_feed_app, store_sample_history
 from dev.settings import build_settings
 from twoshores import create_app
+from twoshores.clock import get_current_time
 from twoshores.jobs import JOBS, RATES_JOB, schedule_jobs
 
 LOOPBACK_HOST = "127.0.0.1"
@@ -30,9 +33,10 @@ LOOPBACK_HOST = "127.0.0.1"
 @click.option("--port", default=5050, type=click.IntRange(1, 65535), help="The port of the API.")
 @click.option("--database", default="twoshores_dev", help="The database on POSTGRES_URL.")
 @click.option("--temporary", is_flag=True, help="Recreate the database, and drop it on exit.")
+@click.option("--demo", is_flag=True, help=f"Create {DEMO_EMAIL} with two years of data.")
 @click.option("--web-origin", "web_origins", multiple=True, help="A further origin for CORS.")
 def run_server(
-    host: str, port: int, database: str, temporary: bool, web_origins: tuple[str, ...]
+    host: str, port: int, database: str, temporary: bool, demo: bool, web_origins: tuple[str, ...]
 ) -> None:
     """Run the development server until SIGINT or SIGTERM."""
     stop_requested = Event()
@@ -59,6 +63,8 @@ def run_server(
         with app.app_context():
             flask_migrate.upgrade()
             store_sample_history()
+            if demo:
+                seed_demo(get_current_time().astimezone().date())
 
         start_server(feed_server, create_feed_app(), cleanup)
         start_server(api_server, app, cleanup)
@@ -70,6 +76,8 @@ def run_server(
 
         click.echo(f"Two Shores API: http://{host}:{port}")
         click.echo("Sign in as new@example.com, or with any address. The code is printed here.")
+        if demo:
+            click.echo(f"Demo logins: {DEMO_EMAIL} (PIN {DEMO_PIN}) and {FAMILY_EMAIL}.")
         stop_requested.wait()
 
 
