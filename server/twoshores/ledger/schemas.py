@@ -234,7 +234,7 @@ class ProfileInput(WriteRequest):
 
 
 class Profile(ApiSchema):
-    uid: UUID = Field(validation_alias=AliasChoices("owner_uid", "uid"))
+    uid: UUID = Field(validation_alias=AliasChoices("uid", "owner_uid"))
     host_currency: CurrencyCode
     home_currency: CurrencyCode | None
     pin_hash: str | None

@@ -1,0 +1,34 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'make-plural',
+];
+
+// Component tests (.tsx) run once for each phone platform. Logic tests (.ts) run once, in Node.
+const platformProjects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setupNativeMocks.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+}));
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      roots: ['<rootDir>/src', '<rootDir>/dev'],
+      testMatch: ['**/*.test.ts'],
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
+    },
+    ...platformProjects,
+  ],
+};

@@ -1,0 +1,62 @@
+import type { ComponentType } from 'react';
+
+import type { KeyValueStorage } from '../database/storage';
+
+export type Unsubscribe = () => void;
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** A boolean that changes over time. A listener is called on each change. */
+export interface StatusSource {
+  subscribe(listener: (isOn: boolean) => void): Unsubscribe;
+}
+
+export interface DialogChoice<Value extends string> {
+  value: Value;
+  label: string;
+  isDestructive?: boolean;
+}
+
+export interface DialogOptions<Value extends string> {
+  title: string;
+  message: string;
+  cancelLabel: string;
+  /** At most two, because an Android alert has three buttons. */
+  choices: DialogChoice<Value>[];
+}
+
+export interface Dialogs {
+  /** Resolves to null if the user cancels. */
+  choose<Value extends string>(options: DialogOptions<Value>): Promise<Value | null>;
+}
+
+export interface DatePickerProps {
+  title: string;
+  date: string;
+  onSelect: (date: string) => void;
+  onClose: () => void;
+}
+
+export type AppearancePreference = 'system' | 'light' | 'dark';
+
+/** Everything that only a phone provides. The entry point passes an implementation to createApp. */
+export interface Device {
+  deviceName: string;
+  appName: string;
+  storage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  /** Whether the API is reachable. */
+  network: StatusSource;
+  /** Whether the app is in the foreground. */
+  foreground: StatusSource;
+  dialogs: Dialogs;
+  /** Open for as long as it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Makes native controls, such as the keyboard and alerts, follow the preference. */
+  applyAppearance(preference: AppearancePreference): void;
+  generateId(): string;
+}

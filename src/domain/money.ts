@@ -1,0 +1,91 @@
+// Every currency is held as an integer count of hundredths ("minor units").
+import Big from 'big.js';
+
+export const MAX_AMOUNT_MINOR = 1_000_000_000_00;
+/** The limit of opening balances, loan principals and budget limits. */
+export const MAX_BALANCE_MINOR = 1_000_000_000_000_00;
+
+export type DecimalSeparator = '.' | ',';
+export type AmountError = 'empty' | 'invalid' | 'tooManyDecimals' | 'tooLarge';
+export type ParsedAmount = { ok: true; amountMinor: number } | { ok: false; error: AmountError };
+
+/** Division with this constructor rounds once, to an integer, half away from zero. */
+const Integer = Big();
+Integer.DP = 0;
+Integer.RM = Big.roundHalfUp;
+
+/** The code point of zero in Arabic, Persian, Devanagari, Bengali, Thai and full-width digits. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10];
+const ARABIC_DECIMAL_SEPARATOR = '٫';
+
+/** Digits without groups, in groups of three, or in Indian groups (1,25,000). */
+const INTEGER_PART = /^(\d*|[1-9]\d{0,2}([., ])\d{3}(\2\d{3})*|[1-9]\d?([., ])(\d{2}\4)+\d{3})$/;
+
+/** Reads an amount as people type it. It never rounds, and refuses what it would have to guess. */
+export function parseAmount(text: string, decimalSeparator: DecimalSeparator): ParsedAmount {
+  const normalized = normalizeDigits(text.trim()).replace(/[\s'’٬]/g, ' ');
+  if (normalized === '') return { ok: false, error: 'empty' };
+
+  const separatorIndex = findDecimalSeparator(normalized, decimalSeparator);
+  const integerPart = normalized.slice(0, separatorIndex);
+  const fraction = normalized.slice(separatorIndex + 1);
+  if (!INTEGER_PART.test(integerPart) || !/^\d*$/.test(fraction) || !/\d/.test(normalized)) {
+    return { ok: false, error: 'invalid' };
+  }
+  if (fraction.length > 2) return { ok: false, error: 'tooManyDecimals' };
+
+  const amountMinor = Number(integerPart.replace(/\D/g, '') + fraction.padEnd(2, '0'));
+  return Number.isSafeInteger(amountMinor)
+    ? { ok: true, amountMinor }
+    : { ok: false, error: 'tooLarge' };
+}
+
+/** Returns an amount without grouping, such as `-1234.50`, for input fields and exports. */
+export function toDecimalText(
+  amountMinor: number,
+  decimalSeparator: DecimalSeparator = '.',
+): string {
+  const digits = String(Math.abs(amountMinor)).padStart(3, '0');
+  return `${amountMinor < 0 ? '-' : ''}${digits.slice(0, -2)}${decimalSeparator}${digits.slice(-2)}`;
+}
+
+/** Multiplies by `exchangeRate`, a decimal string, and rounds half away from zero. */
+export function convertAmount(amountMinor: number, exchangeRate: string): number {
+  return toInteger(new Integer(amountMinor).times(exchangeRate).round());
+}
+
+/** Divides exactly, and rounds half away from zero. */
+export function divideAmount(amountMinor: Big.BigSource, divisor: Big.BigSource): number {
+  return toInteger(new Integer(amountMinor).div(divisor));
+}
+
+/** Returns the opposite amount. Unlike the minus operator, it never gives -0. */
+export function negateAmount(amountMinor: number): number {
+  return 0 - amountMinor;
+}
+
+/** Replaces the digits of other scripts with ASCII digits. */
+export function normalizeDigits(text: string): string {
+  return text.replace(/[^\0-\x7f]/g, (character) => {
+    const codePoint = character.charCodeAt(0);
+    const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
+    return zero === undefined ? character : String(codePoint - zero);
+  });
+}
+
+/** Returns the index of the decimal separator in `text`, or its length if there is none. */
+function findDecimalSeparator(text: string, localeSeparator: DecimalSeparator): number {
+  if (text.includes(ARABIC_DECIMAL_SEPARATOR)) return text.indexOf(ARABIC_DECIMAL_SEPARATOR);
+  const index = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
+  const mark = text[index];
+  if (mark === undefined || text.indexOf(mark) !== index) return text.length;
+
+  // Only a lone mark before three digits is ambiguous, and there the locale decides.
+  const isGroupSeparator = /^\d+[.,]\d{3}$/.test(text) && mark !== localeSeparator;
+  return isGroupSeparator ? text.length : index;
+}
+
+function toInteger(value: Big): number {
+  // Adding zero turns -0 into 0.
+  return value.toNumber() + 0;
+}

@@ -1,0 +1,65 @@
+import { create, isAxiosError, type AxiosInstance } from 'axios';
+
+import type { components } from './schema';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export type Schemas = components['schemas'];
+export type ApiClient = AxiosInstance;
+
+/** `network` means that no reply arrived. */
+export type ApiErrorCode = Schemas['ErrorCode'] | 'network';
+
+export class ApiError extends Error {
+  constructor(
+    readonly status: number | null,
+    readonly code: ApiErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+
+  /** The server judged the request itself, so repeating it cannot succeed. */
+  get isRefusal(): boolean {
+    const isClientError = this.status !== null && this.status >= 400 && this.status < 500;
+    return isClientError && this.code !== 'unavailable' && ![401, 408, 429].includes(this.status);
+  }
+}
+
+export interface ApiClientOptions {
+  baseUrl: string;
+  token?: string;
+  onUnauthorized?: (error: ApiError) => void;
+}
+
+/** Returns a client whose failed requests reject with an ApiError. */
+export function createApiClient({ baseUrl, token, onUnauthorized }: ApiClientOptions): ApiClient {
+  const client = create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
+  client.interceptors.response.use(
+    (response) => {
+      // A captive portal answers any request with 200 and a page of its own.
+      if (String(response.headers['content-type']).startsWith('text/html')) {
+        throw new ApiError(null, 'network', 'The reply is an HTML page');
+      }
+      return response;
+    },
+    (cause: unknown) => {
+      const error = toApiError(cause);
+      if (error.status === 401 && error.code !== 'unavailable') onUnauthorized?.(error);
+      throw error;
+    },
+  );
+  return client;
+}
+
+function toApiError(cause: unknown): ApiError {
+  const response = isAxiosError<Partial<Schemas['ErrorBody']> | undefined>(cause) && cause.response;
+  if (!response) return new ApiError(null, 'network', String(cause));
+  // A reply without a code comes from a proxy, and says nothing about the request.
+  const { code = 'unavailable', message = `HTTP status ${response.status}` } = response.data ?? {};
+  return new ApiError(response.status, code, message);
+}

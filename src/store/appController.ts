@@ -1,0 +1,137 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { startBackgroundTasks } from './backgroundTasks';
+import { openUserSession, type UserSession } from './userSession';
+import { migrateStorage } from '../database/migrations';
+import { OUTBOX_SCOPE_NAME } from '../database/outbox';
+import { CACHE_SCOPE_NAME, eraseRecordCache } from '../database/recordCache';
+import { createDeviceScope, createUserScope, type StorageScope } from '../database/storage';
+import type { AppearancePreference, Device, Unsubscribe } from '../device/types';
+import { createApiClient, type ApiClient, type ApiError } from '../services/api/client';
+import {
+  readCredentials,
+  removeCredentials,
+  revokeCurrentSession,
+  writeCredentials,
+  type Credentials,
+} from '../services/auth';
+
+const APPEARANCE_KEY = 'appearance';
+const appearanceSchema = z.enum(['system', 'light', 'dark']);
+
+export interface AppState {
+  status: 'starting' | 'ready' | 'failed';
+  session: UserSession | null;
+  appearance: AppearancePreference;
+}
+
+export interface AppOptions {
+  device: Device;
+  apiUrl: string;
+  onWriteRejected: (error: ApiError) => void;
+  /** The server ended the session, as after a sign-out from another device. */
+  onSessionEnded: (error: ApiError) => void;
+}
+
+/** Starts the app, and opens and closes the user's session. */
+export class AppController {
+  readonly store = createStore<AppState>(() => ({
+    status: 'starting',
+    session: null,
+    appearance: 'system',
+  }));
+  readonly device: Device;
+  /** The client for requests that need no session. */
+  readonly publicApi: ApiClient;
+  /** Storage that outlives a sign-out. */
+  readonly deviceScope: StorageScope;
+  private stopBackgroundTasks: Unsubscribe | undefined;
+
+  constructor(private readonly options: AppOptions) {
+    this.device = options.device;
+    this.publicApi = createApiClient({ baseUrl: options.apiUrl });
+    this.deviceScope = createDeviceScope(options.device.storage);
+  }
+
+  async start(): Promise<void> {
+    try {
+      await migrateStorage(this.device.storage);
+      this.applyAppearance(
+        (await this.deviceScope.read(APPEARANCE_KEY, appearanceSchema)) ?? 'system',
+      );
+      const credentials = await readCredentials(this.device.secureStorage);
+      if (credentials) await this.openSession(credentials);
+      this.store.setState({ status: 'ready' });
+    } catch (error) {
+      console.error('Reading the stored data failed', error);
+      this.store.setState({ status: 'failed' });
+    }
+  }
+
+  async signIn(credentials: Credentials): Promise<void> {
+    await writeCredentials(this.device.secureStorage, credentials);
+    await this.openSession(credentials);
+  }
+
+  /** Removes everything of the user from the device, unsent writes included. It works offline. */
+  async signOut(): Promise<void> {
+    const { session } = this.store.getState();
+    if (!session) return;
+    await this.endSession(session, { keepsOutbox: false });
+    // Offline, the session stays in the device list until it is signed out there or expires.
+    revokeCurrentSession(session.api).catch(() => undefined);
+  }
+
+  async setAppearance(appearance: AppearancePreference): Promise<void> {
+    this.applyAppearance(appearance);
+    await this.deviceScope.write(APPEARANCE_KEY, appearance);
+  }
+
+  /** Stops the session's work and keeps its stored data. */
+  closeSession(): void {
+    this.stopBackgroundTasks?.();
+    this.stopBackgroundTasks = undefined;
+    this.store.getState().session?.close();
+    this.store.setState({ session: null });
+  }
+
+  private applyAppearance(appearance: AppearancePreference): void {
+    this.device.applyAppearance(appearance);
+    this.store.setState({ appearance });
+  }
+
+  private async openSession(credentials: Credentials): Promise<void> {
+    this.closeSession();
+    const session: UserSession = await openUserSession({
+      credentials,
+      storage: this.device.storage,
+      api: createApiClient({
+        baseUrl: this.options.apiUrl,
+        token: credentials.token,
+        onUnauthorized: (error) => void this.handleUnauthorized(session, error),
+      }),
+      onWriteRejected: this.options.onWriteRejected,
+    });
+    this.store.setState({ session });
+    this.stopBackgroundTasks = startBackgroundTasks(session, this.device);
+  }
+
+  private async handleUnauthorized(session: UserSession, error: ApiError): Promise<void> {
+    if (session !== this.store.getState().session) return;
+    await this.endSession(session, { keepsOutbox: error.code !== 'account_deleted' });
+    this.options.onSessionEnded(error);
+  }
+
+  private async endSession(
+    session: UserSession,
+    { keepsOutbox }: { keepsOutbox: boolean },
+  ): Promise<void> {
+    this.closeSession();
+    await removeCredentials(this.device.secureStorage);
+    const scope = createUserScope(this.device.storage, session.credentials.uid);
+    // The cache goes first and on its own, so that an interrupted sign-out leaves no partial cache.
+    await eraseRecordCache(scope.createChild(CACHE_SCOPE_NAME));
+    await scope.clear((key) => keepsOutbox && key.startsWith(`${OUTBOX_SCOPE_NAME}/`));
+  }
+}

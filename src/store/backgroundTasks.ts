@@ -1,0 +1,92 @@
+import { differenceInMilliseconds, startOfTomorrow } from 'date-fns';
+
+import { selectCompleteLedger, selectCurrencyPair } from './selectors';
+import type { UserSession } from './userSession';
+import type { UserState } from './userState';
+import type { Device, Unsubscribe } from '../device/types';
+import { addMonthsToDate, getMonth, MIN_DATE, toDateString } from '../domain/dates';
+import { findEarliestDate } from '../domain/ledger';
+import type { RateRequirement } from '../services/rates';
+
+const MIN_RATE_HISTORY_MONTHS = 12;
+
+/** Runs from sign-in until the returned function is called at sign-out. */
+export type BackgroundTask = (session: UserSession, device: Device) => Unsubscribe;
+
+const BACKGROUND_TASKS: BackgroundTask[] = [
+  trackNetwork,
+  trackToday,
+  keepRecordsCurrent,
+  keepRatesCurrent,
+];
+
+export function startBackgroundTasks(session: UserSession, device: Device): Unsubscribe {
+  return combineSubscriptions(BACKGROUND_TASKS.map((startTask) => startTask(session, device)));
+}
+
+/** Calls `listener` now, and whenever the app returns to the foreground or gets a connection. */
+export function runOnResume(device: Device, listener: () => void): Unsubscribe {
+  listener();
+  return combineSubscriptions(
+    [device.foreground, device.network].map((source) =>
+      source.subscribe((isOn) => isOn && listener()),
+    ),
+  );
+}
+
+export function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+function trackNetwork({ store }: UserSession, device: Device): Unsubscribe {
+  return device.network.subscribe((isNetworkAvailable) => store.setState({ isNetworkAvailable }));
+}
+
+function trackToday({ store }: UserSession, device: Device): Unsubscribe {
+  let midnightTimer: ReturnType<typeof setTimeout> | undefined;
+  const updateToday = (): void => {
+    store.setState({ today: toDateString(new Date()) });
+    clearTimeout(midnightTimer);
+    midnightTimer = setTimeout(
+      updateToday,
+      differenceInMilliseconds(startOfTomorrow(), new Date()),
+    );
+  };
+  return combineSubscriptions([
+    runOnResume(device, updateToday),
+    () => clearTimeout(midnightTimer),
+  ]);
+}
+
+function keepRecordsCurrent({ sync }: UserSession, device: Device): Unsubscribe {
+  return runOnResume(device, () => void sync.sync());
+}
+
+function keepRatesCurrent(session: UserSession, device: Device): Unsubscribe {
+  const serializeRequirement = (state: UserState): string =>
+    JSON.stringify(selectRateRequirement(state));
+  return combineSubscriptions([
+    runOnResume(device, () => void refreshRates(session)),
+    session.store.subscribe((state, previous) => {
+      const hasRecovered = previous.syncFailure !== null && state.syncFailure === null;
+      if (hasRecovered || serializeRequirement(previous) !== serializeRequirement(state))
+        void refreshRates(session);
+    }),
+  ]);
+}
+
+export async function refreshRates({ store, rates }: UserSession): Promise<void> {
+  const requirement = selectRateRequirement(store.getState());
+  if (requirement) await rates.refresh(requirement);
+}
+
+/** History starts a month before the earliest transaction, whose report needs the previous month-end. */
+function selectRateRequirement(state: UserState): RateRequirement | null {
+  const pair = selectCurrencyPair(state);
+  if (!pair || !state.hasSynced) return null;
+  const defaultDate = addMonthsToDate(state.today, -MIN_RATE_HISTORY_MONTHS);
+  const earliestDate = findEarliestDate(selectCompleteLedger(state)) ?? defaultDate;
+  const firstMonth = getMonth(earliestDate < defaultDate ? earliestDate : defaultDate);
+  const startDate = addMonthsToDate(firstMonth, -1);
+  return { ...pair, startDate: startDate < MIN_DATE ? MIN_DATE : startDate };
+}

@@ -1,0 +1,75 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { UserState, UserStore } from './userState';
+import { Drafts } from '../database/drafts';
+import { Outbox, OUTBOX_SCOPE_NAME } from '../database/outbox';
+import { CACHE_SCOPE_NAME, RecordCache } from '../database/recordCache';
+import { createUserScope, type KeyValueStorage, type StorageScope } from '../database/storage';
+import { toDateString } from '../domain/dates';
+import type { ApiClient, ApiError } from '../services/api/client';
+import type { Credentials } from '../services/auth';
+import { RateService } from '../services/rates';
+import { SyncEngine } from '../services/sync/syncEngine';
+
+/** The state and services of the signed-in user. Signing out drops the whole object. */
+export interface UserSession {
+  credentials: Credentials;
+  store: UserStore;
+  api: ApiClient;
+  scope: StorageScope;
+  sync: SyncEngine;
+  rates: RateService;
+  drafts: Drafts;
+  close(): void;
+}
+
+export interface UserSessionOptions {
+  credentials: Credentials;
+  storage: KeyValueStorage;
+  api: ApiClient;
+  onWriteRejected: (error: ApiError) => void;
+}
+
+/** Reads the user's stored data. It sends no request; see startBackgroundTasks. */
+export async function openUserSession({
+  credentials,
+  storage,
+  api,
+  onWriteRejected,
+}: UserSessionOptions): Promise<UserSession> {
+  const scope = createUserScope(storage, credentials.uid);
+  const publishState = (state: Partial<UserState>): void => store.setState(state);
+
+  const [cache, outbox, rates] = await Promise.all([
+    RecordCache.open(scope.createChild(CACHE_SCOPE_NAME)),
+    Outbox.open(scope.createChild(OUTBOX_SCOPE_NAME)),
+    RateService.open(api, scope, publishState),
+  ]);
+  const queuedEntries = outbox.entries.filter((entry) => !entry.rejection);
+  const drafts = await Drafts.open(
+    scope.createChild('drafts'),
+    new Set(queuedEntries.map((entry) => entry.clientRequestId)),
+  );
+  const sync = new SyncEngine({
+    api,
+    cache,
+    outbox,
+    onChange: publishState,
+    onRejected: onWriteRejected,
+    onReset: () => drafts.clear(),
+  });
+
+  const store: UserStore = createStore<UserState>(() => ({
+    ...sync.getState(),
+    ...rates.getState(),
+    today: toDateString(new Date()),
+    isNetworkAvailable: true,
+    isUnlocked: false,
+  }));
+
+  const close = (): void => {
+    sync.close();
+    scope.close();
+  };
+  return { credentials, store, api, scope, sync, rates, drafts, close };
+}
