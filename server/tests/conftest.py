@@ -11,6 +11,7 @@ from tests.api_user import ApiUser
 from tests.mailbox import Mailbox, run_smtp_server
 from twoshores import create_app
 from twoshores.clock import get_current_time
+from twoshores.config import Settings
 from twoshores.extensions import Base, db
 from twoshores.rates.models import Currency, DailyRate
 
@@ -86,3 +87,14 @@ def other_user(app, supported_currencies):
 def advance_time(time_machine):
     """A function that moves the running clock forward by a timedelta."""
     return lambda duration: time_machine.move_to(get_current_time() + duration)
+
+
+@pytest.fixture
+def override_settings(app, monkeypatch):
+    """A function that replaces settings of the application until the end of the test."""
+
+    def override(**values):
+        settings = Settings.model_validate(dict(app.config["SETTINGS"]) | values)
+        monkeypatch.setitem(app.config, "SETTINGS", settings)
+
+    return override

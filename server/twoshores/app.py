@@ -16,6 +16,7 @@ from twoshores.json_provider import JsonProvider
 from twoshores.ledger import routes as ledger_routes
 from twoshores.mail import mail
 from twoshores.openapi import document_errors
+from twoshores.passkeys import routes as passkey_routes
 from twoshores.pin import routes as pin_routes
 from twoshores.rates import routes as rates_routes
 from twoshores.rates.commands import rates_cli
@@ -30,6 +31,8 @@ BLUEPRINTS = (
     family_routes.blueprint,
     health.blueprint,
     ledger_routes.blueprint,
+    passkey_routes.blueprint,
+    passkey_routes.public_blueprint,
     pin_routes.blueprint,
     receipt_routes.blueprint,
     rates_routes.blueprint,

@@ -3,12 +3,20 @@
 from typing import Annotated, Any
 
 from flask import current_app
-from pydantic import AfterValidator, Field, HttpUrl, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import AfterValidator, BeforeValidator, Field, HttpUrl, ValidationError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from twoshores.database_url import parse_database_url, validate_database_url
 
 MAX_JSON_BODY_BYTES = 64 * 1024
+
+
+def split_list(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+CommaSeparated = BeforeValidator(split_list)
+Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-Fa-f]{2}:){31}[0-9A-Fa-f]{2}$")]
 
 
 class Settings(BaseSettings):
@@ -32,6 +40,14 @@ class Settings(BaseSettings):
         "https://tassidicambio.bancaditalia.it/terzevalute-wf-web/rest/v1.0/dailyRates"
     )
     socketio_message_queue: str | None = None
+
+    passkey_ios_app_id: str | None = None
+    """The team id and the bundle id, joined by a dot."""
+    passkey_android_package: str | None = None
+    passkey_android_fingerprints: Annotated[list[Fingerprint], NoDecode, CommaSeparated] = []
+    """The SHA-256 fingerprints of the signing certificates, as keytool prints them."""
+    passkey_extra_origins: Annotated[list[HttpUrl], NoDecode, CommaSeparated] = []
+    """Web origins on which passkeys may be used, besides that of `public_url`."""
 
 
 def load_settings() -> Settings:

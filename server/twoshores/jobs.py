@@ -11,6 +11,7 @@ from flask import Flask
 from flask.cli import AppGroup, ScriptInfo, pass_script_info
 from sqlalchemy import func, select
 
+from twoshores.auth.cleanup import delete_expired_rows
 from twoshores.clock import get_current_time
 from twoshores.extensions import db
 from twoshores.rates.update import update_rates
@@ -25,7 +26,8 @@ class Job:
 
 
 RATES_JOB = Job("update_rates", update_rates, timedelta(hours=1))
-JOBS: tuple[Job, ...] = (RATES_JOB,)
+CLEANUP_JOB = Job("delete_expired_rows", delete_expired_rows, timedelta(hours=1))
+JOBS: tuple[Job, ...] = (RATES_JOB, CLEANUP_JOB)
 
 jobs_cli = AppGroup("jobs", help="Run the scheduled jobs.")
 

@@ -1,5 +1,6 @@
 from collections import Counter
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from sqlalchemy import select
@@ -91,7 +92,7 @@ def test_code_is_bound_to_its_address(client, code):
 
 
 def test_concurrent_requests_redeem_a_code_once(app, code):
-    responses = run_concurrently(lambda _: verify_code(app.test_client(), code), 8)
+    responses = run_concurrently([lambda: verify_code(app.test_client(), code)] * 8)
 
     assert Counter(response.status_code for response in responses) == {200: 1, 422: 7}
 
@@ -105,7 +106,7 @@ def test_code_expires_after_ten_minutes(client, code, advance_time, age_seconds,
 
 @pytest.mark.parametrize(("wrong_count", "expected_status"), [(4, 200), (5, 422)])
 def test_code_allows_five_attempts(app, client, code, wrong_count, expected_status):
-    run_concurrently(lambda _: verify_code(app.test_client(), build_wrong_code(code)), wrong_count)
+    run_concurrently([lambda: verify_code(app.test_client(), build_wrong_code(code))] * wrong_count)
 
     assert verify_code(client, code).status_code == expected_status
 
@@ -123,7 +124,7 @@ def test_new_code_cancels_the_previous_one(client, monkeypatch):
 
 def test_address_gets_five_codes_an_hour_from_concurrent_clients(app, mailbox):
     responses = run_concurrently(
-        lambda index: request_code(app.test_client(), client_ip=f"192.0.2.{index}"), 9
+        [partial(request_code, app.test_client(), EMAIL, f"192.0.2.{index}") for index in range(9)]
     )
 
     assert Counter(response.status_code for response in responses) == {204: 5, 429: 4}
@@ -145,7 +146,7 @@ def test_client_gets_sixty_codes_an_hour(app, client):
         request_code(client, f"user{index}@example.com")
 
     responses = run_concurrently(
-        lambda index: request_code(app.test_client(), f"concurrent{index}@example.com"), 6
+        [partial(request_code, app.test_client(), f"new{index}@example.com") for index in range(6)]
     )
 
     assert Counter(response.status_code for response in responses) == {204: 3, 429: 3}

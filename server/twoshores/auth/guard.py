@@ -4,6 +4,7 @@ from typing import cast
 from uuid import UUID
 
 from apiflask import APIBlueprint, HTTPTokenAuth
+from flask import request
 
 from twoshores.auth.models import Session
 from twoshores.auth.sessions import authenticate_token
@@ -30,3 +31,8 @@ def get_current_session() -> Session:
 
 def get_current_uid() -> UUID:
     return get_current_session().owner_uid
+
+
+def get_client_ip() -> str:
+    # A request that arrives on a Unix socket has no address.
+    return request.remote_addr or ""

@@ -2,10 +2,15 @@ from http import HTTPStatus
 from uuid import UUID
 
 from apiflask import APIBlueprint
-from flask import request
 
 from twoshores.auth import email_codes, schemas, sessions
-from twoshores.auth.guard import create_protected_blueprint, get_current_session, get_current_uid
+from twoshores.auth.guard import (
+    create_protected_blueprint,
+    get_client_ip,
+    get_current_session,
+    get_current_uid,
+)
+from twoshores.auth.sign_in import sign_in
 
 public_blueprint = APIBlueprint("auth", __name__)
 blueprint = create_protected_blueprint("sessions")
@@ -23,10 +28,8 @@ def post_email_code(body: schemas.EmailCodeInput) -> None:
 @public_blueprint.input(schemas.VerifyInput, arg_name="body")
 @public_blueprint.output(schemas.SignInResult)
 def post_verification(body: schemas.VerifyInput) -> schemas.SignInResult:
-    """Exchange a sign-in code for a session token."""
-    uid = email_codes.redeem_code(body.email, body.code)
-    token = sessions.create_session(uid, body.device_name, body.app_name)
-    return schemas.SignInResult(token=token, uid=uid)
+    """Exchange a sign-in code or a passkey assertion for a session token."""
+    return sign_in(body)
 
 
 @blueprint.get("/sessions")
@@ -48,8 +51,3 @@ def delete_current_session() -> None:
 def delete_session(id: UUID) -> None:
     """Sign a device out."""
     sessions.end_session(get_current_uid(), id)
-
-
-def get_client_ip() -> str:
-    # A request that arrives on a Unix socket has no address.
-    return request.remote_addr or ""

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import BeforeValidator, Field, StringConstraints
 
+from twoshores.passkeys.schemas import PasskeyAssertion
 from twoshores.schemas import ApiSchema, Email, StorableText, Timestamp
 
 
@@ -26,8 +27,11 @@ class EmailCodeInput(ApiSchema):
 
 
 class VerifyInput(ApiSchema):
-    email: Email
-    code: Code
+    """Either `email` and `code`, or `passkey`."""
+
+    email: Email | None = None
+    code: Code | None = None
+    passkey: PasskeyAssertion | None = None
     device_name: Label
     app_name: Label
 

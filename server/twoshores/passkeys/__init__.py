@@ -1,0 +1,1 @@
+"""Registering passkeys and signing in with them."""
