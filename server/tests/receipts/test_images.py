@@ -93,6 +93,19 @@ def test_truncated_file_is_refused(image_format):
     assert get_refusal(content[: len(content) // 2]) == (422, "image_corrupt")
 
 
+def test_tiled_heic_without_its_last_tiles_is_refused():
+    content = create_photo((256, 256), "HEIF", tile_size=64)
+
+    assert get_refusal(content[: len(content) * 3 // 4]) == (422, "image_corrupt")
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "HEIF"])
+def test_data_after_the_image_is_ignored(image_format):
+    content = create_photo(image_format=image_format) + b"Trailer of a motion photo"
+
+    assert convert_to_image(content).size == (64, 48)
+
+
 @pytest.mark.parametrize(
     "content",
     [b"", b"Milk 1.20", b"%PDF-1.7", create_photo(image_format="GIF")],

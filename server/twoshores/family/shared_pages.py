@@ -47,8 +47,9 @@ def read_shared_page(viewer_uid: UUID, owner_uid: UUID, cursor: UUID | None) -> 
         if cursor is None
         else {"transactions": transactions_query.where(Transaction.id > cursor)}
     )
+    # Pydantic validates a dict several times faster than a RowMapping.
     rows: dict[str, Any] = {
-        name: connection.execute(query, parameters).mappings().all()
+        name: [row._asdict() for row in connection.execute(query, parameters)]
         for name, query in queries.items()
     }
     has_more = len(rows["transactions"]) > PAGE_SIZE

@@ -1,9 +1,10 @@
 """Converting an uploaded file to upright, downsized JPEG files without metadata."""
 
 import math
+import struct
 from dataclasses import dataclass
 from http import HTTPStatus
-from io import BytesIO
+from io import SEEK_END, BytesIO
 from typing import IO
 
 from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
@@ -18,6 +19,9 @@ MAX_STORED_PIXELS = 3_000_000
 MAX_STORED_EDGE = 4096
 MAX_THUMBNAIL_EDGE = 400
 JPEG_QUALITY = 80
+# A size of 1 means that the 64-bit size after the type applies.
+HEIF_BOX_HEADER = struct.Struct(">I4sQ")
+MAX_HEIF_BOX_COUNT = 100
 
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False, decode_threads=2)
 
@@ -56,6 +60,26 @@ def verify_photo(file: IO[bytes]) -> None:
         if image.width * image.height > MAX_INPUT_PIXELS:
             raise build_pixel_limit_error()
         image.verify()
+        if image.format == "HEIF":
+            verify_heif_length(file)
+
+
+def verify_heif_length(file: IO[bytes]) -> None:
+    """Raise EOFError if the media box is cut off. libheif would leave missing tiles blank."""
+    file_size = file.seek(0, SEEK_END)
+    offset = 0
+    for _ in range(MAX_HEIF_BOX_COUNT):
+        file.seek(offset)
+        header = file.read(HEIF_BOX_HEADER.size)
+        if len(header) < HEIF_BOX_HEADER.size:
+            return
+        size, box_type, extended_size = HEIF_BOX_HEADER.unpack(header)
+        offset += extended_size if size == 1 else size
+        if offset > file_size and box_type == b"mdat":
+            raise EOFError(f"The media box ends at byte {offset} of {file_size}")
+        # Some cameras append data that is not a box.
+        if offset >= file_size:
+            return
 
 
 def decode_photo(file: IO[bytes]) -> Image.Image:
