@@ -16,6 +16,7 @@ import {
   writeCredentials,
   type Credentials,
 } from '../services/auth';
+import { LiveUpdates } from '../services/sync/liveUpdates';
 
 const APPEARANCE_KEY = 'appearance';
 const appearanceSchema = z.enum(['system', 'light', 'dark']);
@@ -111,6 +112,7 @@ export class AppController {
         token: credentials.token,
         onUnauthorized: (error) => void this.handleUnauthorized(session, error),
       }),
+      live: new LiveUpdates(this.options.apiUrl, credentials.token),
       onWriteRejected: this.options.onWriteRejected,
     });
     this.store.setState({ session });

@@ -7,6 +7,7 @@ import type { Device, Unsubscribe } from '../device/types';
 import { addMonthsToDate, getMonth, MIN_DATE, toDateString } from '../domain/dates';
 import { findEarliestDate } from '../domain/ledger';
 import type { RateRequirement } from '../services/rates';
+import { Backoff } from '../services/sync/backoff';
 
 const MIN_RATE_HISTORY_MONTHS = 12;
 
@@ -17,6 +18,7 @@ const BACKGROUND_TASKS: BackgroundTask[] = [
   trackNetwork,
   trackToday,
   keepRecordsCurrent,
+  receiveLiveUpdates,
   keepRatesCurrent,
 ];
 
@@ -60,6 +62,34 @@ function trackToday({ store }: UserSession, device: Device): Unsubscribe {
 
 function keepRecordsCurrent({ sync }: UserSession, device: Device): Unsubscribe {
   return runOnResume(device, () => void sync.sync());
+}
+
+/** Stays connected while the app is in the foreground, and downloads on every signal. */
+function receiveLiveUpdates({ live, sync }: UserSession, device: Device): Unsubscribe {
+  const backoff = new Backoff();
+  let isInForeground = true;
+  const updateConnection = (): void => (isInForeground ? live.connect() : live.disconnect());
+  const download = (): void => void sync.sync();
+  updateConnection();
+  return combineSubscriptions([
+    device.foreground.subscribe((isOn) => {
+      isInForeground = isOn;
+      updateConnection();
+    }),
+    device.network.subscribe((isOn) => isOn && updateConnection()),
+    live.subscribe('changed', download),
+    live.subscribe('connect', () => {
+      backoff.reset();
+      download();
+    }),
+    live.subscribe('refused', () => {
+      // If the session has ended, the download receives the 401 and stops this task.
+      download();
+      backoff.schedule(updateConnection);
+    }),
+    () => backoff.reset(),
+    () => live.disconnect(),
+  ]);
 }
 
 function keepRatesCurrent(session: UserSession, device: Device): Unsubscribe {

@@ -9,6 +9,7 @@ import { toDateString } from '../domain/dates';
 import type { ApiClient, ApiError } from '../services/api/client';
 import type { Credentials } from '../services/auth';
 import { RateService } from '../services/rates';
+import type { LiveUpdates } from '../services/sync/liveUpdates';
 import { SyncEngine } from '../services/sync/syncEngine';
 
 /** The state and services of the signed-in user. Signing out drops the whole object. */
@@ -18,6 +19,7 @@ export interface UserSession {
   api: ApiClient;
   scope: StorageScope;
   sync: SyncEngine;
+  live: LiveUpdates;
   rates: RateService;
   drafts: Drafts;
   close(): void;
@@ -27,6 +29,7 @@ export interface UserSessionOptions {
   credentials: Credentials;
   storage: KeyValueStorage;
   api: ApiClient;
+  live: LiveUpdates;
   onWriteRejected: (error: ApiError) => void;
 }
 
@@ -35,6 +38,7 @@ export async function openUserSession({
   credentials,
   storage,
   api,
+  live,
   onWriteRejected,
 }: UserSessionOptions): Promise<UserSession> {
   const scope = createUserScope(storage, credentials.uid);
@@ -71,5 +75,5 @@ export async function openUserSession({
     sync.close();
     scope.close();
   };
-  return { credentials, store, api, scope, sync, rates, drafts, close };
+  return { credentials, store, api, scope, sync, live, rates, drafts, close };
 }
