@@ -47,7 +47,7 @@ def read_shared_page(viewer_uid: UUID, owner_uid: UUID, cursor: UUID | None) -> 
         if cursor is None
         else {"transactions": transactions_query.where(Transaction.id > cursor)}
     )
-    # Pydantic validates a dict several times faster than a RowMapping.
+    # Pydantic validates a dict faster than a RowMapping.
     rows: dict[str, Any] = {
         name: [row._asdict() for row in connection.execute(query, parameters)]
         for name, query in queries.items()
