@@ -8,7 +8,7 @@ from datetime import UTC
 import click
 import flask_migrate
 import gevent
-from apscheduler.schedulers.background import BackgroundScheduler
+from apscheduler.schedulers.gevent import GeventScheduler
 from flask import Flask
 from flask_cors import CORS
 from gevent.event import Event
@@ -66,9 +66,11 @@ def run_server(
             if demo:
                 seed_demo(get_current_time().astimezone().date())
 
-        start_server(feed_server, create_feed_app(), cleanup)
-        start_server(api_server, app, cleanup)
-        scheduler = BackgroundScheduler(timezone=UTC)
+        start_server(feed_server, create_feed_app())
+        start_server(api_server, app)
+        cleanup.callback(api_server.stop)
+        # A job in a thread would delay the exit until its last download.
+        scheduler = GeventScheduler(timezone=UTC)
         # The rate job would overwrite what a test stores with PUT /dev/rates.
         schedule_jobs(scheduler, app, [job for job in JOBS if not (temporary and job is RATES_JOB)])
         scheduler.start()
@@ -90,10 +92,9 @@ def bind_server(host: str, port: int) -> WSGIServer:
     return server
 
 
-def start_server(server: WSGIServer, app: Flask, cleanup: ExitStack) -> None:
+def start_server(server: WSGIServer, app: Flask) -> None:
     server.application = app
     server.start()
-    cleanup.callback(server.stop)
 
 
 def build_origin_pattern(host: str, web_origins: tuple[str, ...]) -> re.Pattern[str]:

@@ -11,21 +11,21 @@ import pytest
 import requests
 import websocket
 
-from dev.database import connect_to_postgres
+from dev.database import connect_to_postgres, drop_database
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
-def build_command(database):
+def build_command(database, *flags):
     with socket.create_server(("127.0.0.1", 0)) as probe:
         port = probe.getsockname()[1]
-    options = ["--port", str(port), "--database", database, "--temporary"]
+    options = ["--port", str(port), "--database", database, *flags]
     return [sys.executable, "-m", "dev", *options], f"http://127.0.0.1:{port}"
 
 
 @contextmanager
-def run_dev_server(database):
-    command, url = build_command(database)
+def run_dev_server(database, *flags):
+    command, url = build_command(database, *flags)
     with subprocess.Popen(command, cwd=SERVER_DIRECTORY, stdout=subprocess.PIPE) as process:
         try:
             assert url in process.stdout.readline().decode()
@@ -40,7 +40,7 @@ def generate_database_name():
 
 @pytest.fixture(scope="module")
 def url():
-    with run_dev_server(generate_database_name()) as url:
+    with run_dev_server(generate_database_name(), "--temporary") as url:
         yield url
 
 
@@ -102,11 +102,21 @@ def test_temporary_database_is_dropped_on_sigterm():
     query = "SELECT FROM pg_database WHERE datname = %s"
 
     with connect_to_postgres() as connection:
-        with run_dev_server(database):
+        with run_dev_server(database, "--temporary"):
             count_while_running = connection.execute(query, [database]).rowcount
         count_after_exit = connection.execute(query, [database]).rowcount
 
     assert (count_while_running, count_after_exit) == (1, 0)
+
+
+def test_sigterm_during_the_rate_job_prints_no_error(capfd, request):
+    database = generate_database_name()
+    request.addfinalizer(lambda: drop_database(database))
+
+    with run_dev_server(database) as url:
+        requests.get(f"{url}/health")
+
+    assert capfd.readouterr().err == ""
 
 
 def test_unreachable_postgres_is_reported_in_one_line(tmp_path):
