@@ -22,6 +22,7 @@ CATEGORY_TREE: list[tuple[str, str, str, str, dict[str, str]]] = [
     ("expense", "Eating out", "restaurant", "orange", {"Coffee": "cafe"}),
     ("expense", "Transport", "bus", "teal", {"Tickets": "bus", "Fuel": "car"}),
     ("expense", "Bills", "receipt", "brown", {"Electricity": "flash", "Internet": "wifi"}),
+    ("expense", "Insurance", "receipt", "grey", {}),
     ("expense", "Family", "people", "purple", {"Parents": "people", "Gifts": "gift"}),
     ("expense", "Health", "medkit", "pink", {"Fitness": "barbell"}),
     ("expense", "Shopping", "pricetag", "pink", {"Clothes": "shirt"}),

@@ -63,7 +63,7 @@ def add_own_transfers(ledger: DemoLedger, day: date) -> None:
     if ledger.calculate_balance(WALLET, day) < 60:
         ledger.add_transfer(day, MAIN, WALLET, 100, note="Cash withdrawal")
     if day.day == 2:
-        ledger.add_transfer(day, MAIN, EMERGENCY_FUND, 600, note="Monthly saving")
+        ledger.add_transfer(day, MAIN, EMERGENCY_FUND, 700, note="Monthly saving")
         ledger.add_transfer(day, MAIN, PRIVATE_SAVINGS, 100)
     if day.day == 3:
         ledger.add_transfer(day, MAIN, CARD, -ledger.calculate_balance(CARD, day), note="Card bill")
@@ -112,6 +112,11 @@ def add_calendar_entries(ledger: DemoLedger, day: date, random: Random) -> None:
         ledger.add_expense(day, MAIN, draw_amount(random, 54, 88), "Electricity", "City power")
         bill = random.randint(1600, 3200)
         ledger.add_expense(day, HOUSEHOLD, bill, "Electricity", "Electricity board")
+    if day.day == 15:
+        ledger.add_expense(day, MAIN, Decimal("184.60"), "Insurance", "Insurer")
+    if (day.month, day.day) == (7, 22):
+        price = draw_amount(random, 1100, 1600)
+        ledger.add_expense(day, CARD, price, "Travel", "Seaside hotel", note="Summer holiday")
     if day.day == 28 and day.month % 3 == 0:
         interest = round(ledger.calculate_balance(DEPOSIT, day) * Decimal("0.0175"))
         ledger.add_income(day, DEPOSIT, interest, "Interest", "Deposit interest")
