@@ -7,6 +7,8 @@ REQUESTS = {
     "save": lambda user, records: user.post_transaction(records["accounts"], payeeName="Kiosk"),
     "patch": lambda user, records: user.patch("transactions", records["transactions"], note="x"),
     "sync": lambda user, _records: user.client.get("/sync"),
+    "delete-data": lambda user, _records: user.client.delete("/data"),
+    "delete-user": lambda user, _records: user.client.delete("/account"),
     **{
         f"delete-{path}": lambda user, records, path=path: user.delete(path, records[path])
         for path in ["categories", "payees", "loans", "recurring-rules"]

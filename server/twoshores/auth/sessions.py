@@ -35,7 +35,7 @@ def authenticate_token(token: str) -> Session:
     """Return the active session of `token`, or raise a 401 error."""
     try:
         claims = jwt.decode(token, load_signing_key(), algorithms=[TOKEN_ALGORITHM])
-    except jwt.InvalidTokenError:
+    except (jwt.InvalidTokenError, UnicodeEncodeError):
         raise ApiError(
             HTTPStatus.UNAUTHORIZED, ErrorCode.UNAUTHORIZED, "A valid bearer token is required"
         ) from None
