@@ -26,6 +26,7 @@ from twoshores.clock import get_current_time
 from twoshores.jobs import JOBS, RATES_JOB, schedule_jobs
 
 LOOPBACK_HOST = "127.0.0.1"
+EXPO_WEB_ORIGIN = "http://localhost:8081"
 
 
 @click.command(context_settings={"show_default": True})
@@ -34,7 +35,7 @@ LOOPBACK_HOST = "127.0.0.1"
 @click.option("--database", default="twoshores_dev", help="The database on POSTGRES_URL.")
 @click.option("--temporary", is_flag=True, help="Recreate the database, and drop it on exit.")
 @click.option("--demo", is_flag=True, help=f"Create {DEMO_EMAIL} with two years of data.")
-@click.option("--web-origin", "web_origins", multiple=True, help="A further origin for CORS.")
+@click.option("--web-origin", "web_origins", multiple=True, help="A further origin of the app.")
 def run_server(
     host: str, port: int, database: str, temporary: bool, demo: bool, web_origins: tuple[str, ...]
 ) -> None:
@@ -53,7 +54,9 @@ def run_server(
         mail_catcher = MailCatcher()
         settings = build_settings(
             create_database(database),
-            public_url=f"http://{host}:{port}",
+            # WebAuthn refuses an IP address as the relying party's id.
+            public_url=f"http://localhost:{port}",
+            passkey_extra_origins=[EXPO_WEB_ORIGIN, *web_origins],
             mail_port=cleanup.enter_context(mail_catcher.listen()),
             rates_feed_url=f"http://{LOOPBACK_HOST}:{feed_server.server_port}/rates",
         )
