@@ -47,6 +47,16 @@ export function getReceivedAmount({
   return toAmountMinor ?? amountMinor;
 }
 
+/** Returns the effect of `entry` on `accountId`, which is on either side of it. */
+export function getAccountEffect(entry: Entry, accountId: string): number {
+  return entry.toAccountId === accountId ? getReceivedAmount(entry) : getSignedAmount(entry);
+}
+
+/** Transfers and balance adjustments are neither income nor spending. */
+export function isIncomeOrSpending({ type, isAdjustment }: Transaction): boolean {
+  return type !== 'transfer' && !isAdjustment;
+}
+
 export function addAmount<Key>(totals: Map<Key, number>, key: Key, amountMinor: number): void {
   totals.set(key, (totals.get(key) ?? 0) + amountMinor);
 }

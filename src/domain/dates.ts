@@ -1,6 +1,13 @@
 // A date is a `YYYY-MM-DD` string in the device's calendar, and a month is a `YYYY-MM` string.
 // Both compare correctly as strings.
-import { addDays, addMonths, endOfMonth, formatISO, parseISO } from 'date-fns';
+import {
+  addDays,
+  addMonths,
+  differenceInCalendarDays,
+  endOfMonth,
+  formatISO,
+  parseISO,
+} from 'date-fns';
 
 export const MIN_DATE = '1970-01-01';
 export const MAX_DATE = '2099-12-31';
@@ -43,4 +50,21 @@ export function addMonthsToDate(date: string, monthCount: number): string {
 
 export function addMonthsToMonth(month: string, monthCount: number): string {
   return getMonth(addMonthsToDate(month, monthCount));
+}
+
+export function getDayOfMonth(date: string): number {
+  return Number(date.slice(8));
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+}
+
+/** Counts calendar months, so the days of the two dates do not matter. */
+export function countMonthsBetween(startDate: string, endDate: string): number {
+  return toMonthIndex(endDate) - toMonthIndex(startDate);
+}
+
+function toMonthIndex(dateOrMonth: string): number {
+  return Number(dateOrMonth.slice(0, 4)) * 12 + Number(dateOrMonth.slice(5, 7)) - 1;
 }

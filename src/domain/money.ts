@@ -9,10 +9,10 @@ export type DecimalSeparator = '.' | ',';
 export type AmountError = 'empty' | 'invalid' | 'tooManyDecimals' | 'tooLarge';
 export type ParsedAmount = { ok: true; amountMinor: number } | { ok: false; error: AmountError };
 
-/** Division with this constructor rounds once, to an integer, half away from zero. */
-const Integer = Big();
-Integer.DP = 0;
-Integer.RM = Big.roundHalfUp;
+export interface Fraction {
+  numerator: bigint;
+  denominator: bigint;
+}
 
 /** The code point of zero in Arabic, Persian, Devanagari, Bengali, Thai and full-width digits. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10];
@@ -51,12 +51,35 @@ export function toDecimalText(
 
 /** Multiplies by `exchangeRate`, a decimal string, and rounds half away from zero. */
 export function convertAmount(amountMinor: number, exchangeRate: string): number {
-  return toInteger(new Integer(amountMinor).times(exchangeRate).round());
+  const { numerator, denominator } = toFraction(exchangeRate);
+  return divideIntegers(BigInt(amountMinor) * numerator, denominator);
 }
 
-/** Divides exactly, and rounds half away from zero. */
-export function divideAmount(amountMinor: Big.BigSource, divisor: Big.BigSource): number {
-  return toInteger(new Integer(amountMinor).div(divisor));
+/** Divides by `divisor`, which is positive, and rounds half away from zero. */
+export function divideAmount(amountMinor: number, divisor: string | number): number {
+  const { numerator, denominator } = toFraction(divisor);
+  return divideIntegers(BigInt(amountMinor) * denominator, numerator);
+}
+
+/** Divides by `divisor`, which is positive, and rounds half away from zero. */
+export function divideIntegers(dividend: bigint, divisor: bigint): number {
+  const half = dividend < 0n ? -divisor : divisor;
+  return Number((2n * dividend + half) / (2n * divisor));
+}
+
+export function toFraction(decimal: string | number): Fraction {
+  const [integerPart, fraction = ''] = new Big(decimal).toFixed().split('.');
+  return {
+    numerator: BigInt(integerPart + fraction),
+    denominator: BigInt('1'.padEnd(fraction.length + 1, '0')),
+  };
+}
+
+export function sumAmounts<Item>(
+  items: readonly Item[],
+  getAmount: (item: Item) => number,
+): number {
+  return items.reduce((total, item) => total + getAmount(item), 0);
 }
 
 /** Returns the opposite amount. Unlike the minus operator, it never gives -0. */
@@ -83,9 +106,4 @@ function findDecimalSeparator(text: string, localeSeparator: DecimalSeparator): 
   // Only a lone mark before three digits is ambiguous, and there the locale decides.
   const isGroupSeparator = /^\d+[.,]\d{3}$/.test(text) && mark !== localeSeparator;
   return isGroupSeparator ? text.length : index;
-}
-
-function toInteger(value: Big): number {
-  // Adding zero turns -0 into 0.
-  return value.toNumber() + 0;
 }

@@ -59,6 +59,21 @@ export interface QueuedWrite {
   queuedAt: number;
 }
 
+/** The optional fields of a transaction, none of them set. */
+export const EMPTY_TRANSACTION_FIELDS = {
+  toAccountId: null,
+  toAmountMinor: null,
+  categoryId: null,
+  payeeName: null,
+  note: '',
+  isRemittance: false,
+  isAdjustment: false,
+  loanId: null,
+  interestMinor: null,
+  isPrepayment: false,
+  recurringId: null,
+} satisfies Partial<TransactionFields>;
+
 /** Fields that are valid only in combination, so an edit of one sends all. */
 const LINKED_FIELDS: { [C in Collection]?: (keyof Fields[C])[] } = {
   transactions: [

@@ -1,0 +1,42 @@
+import type { Ledger } from './ledger';
+import type { Category, CategoryKind } from './records';
+
+type Categories = Ledger['categories'];
+
+export interface CategoryNode {
+  category: Category;
+  children: Category[];
+}
+
+/** Returns the top-level categories of `kind` with their children, each level sorted by name. */
+export function buildCategoryTree(categories: Categories, kind: CategoryKind): CategoryNode[] {
+  const members = [...categories.values()]
+    .filter((category) => category.kind === kind)
+    .sort((left, right) => left.name.localeCompare(right.name));
+  return members
+    .filter(({ parentId }) => parentId === null)
+    .map((category) => ({
+      category,
+      children: members.filter(({ parentId }) => parentId === category.id),
+    }));
+}
+
+/** Returns `categoryId` and the ids of its children. */
+export function listCategoryIdsWithChildren(categories: Categories, categoryId: string): string[] {
+  const children = [...categories.values()].filter(({ parentId }) => parentId === categoryId);
+  return [categoryId, ...children.map(({ id }) => id)];
+}
+
+/** Returns null for "Uncategorized", which includes a category that was deleted. */
+export function findCategory(categories: Categories, categoryId: string | null): Category | null {
+  return (categoryId !== null && categories.get(categoryId)) || null;
+}
+
+/** Returns the parent of a child category, and otherwise the same as findCategory. */
+export function findTopLevelCategory(
+  categories: Categories,
+  categoryId: string | null,
+): Category | null {
+  const category = findCategory(categories, categoryId);
+  return category && (findCategory(categories, category.parentId) ?? category);
+}

@@ -1,0 +1,192 @@
+import { listAccounts, listCurrencies } from './accounts';
+import { addAmount, sumBalanceChanges } from './balances';
+import {
+  addDaysToDate,
+  addMonthsToDate,
+  addMonthsToMonth,
+  countDaysBetween,
+  countMonthsBetween,
+  getLastDayOfMonth,
+  getMonth,
+} from './dates';
+import { findEarliestDate, getMonthTransactions, listMonths, type Ledger } from './ledger';
+import { getLoanBalanceOn, listLoanStatuses } from './loanStatus';
+import { memoizeByReference } from './memoize';
+import { sumAmounts } from './money';
+import { findLatestRate, findRateOn, type ExchangeRate, type RateHistory } from './rates';
+import type { Transaction } from './records';
+import {
+  getCurrencies,
+  sumDualAmounts,
+  toCurrencyAmounts,
+  toDualAmount,
+  type CurrencyAmount,
+  type DualAmount,
+} from './valuation';
+
+export const NET_WORTH_RANGES = ['1M', '3M', '6M', '1Y', 'All'] as const;
+export type NetWorthRange = (typeof NET_WORTH_RANGES)[number];
+
+const RANGE_MONTH_COUNTS = { '1M': 1, '3M': 3, '6M': 6, '1Y': 12 };
+const MAX_INTERVAL_COUNT = 53;
+/** A longer history is drawn from month-end values. */
+const MAX_SAMPLED_MONTH_COUNT = 24;
+
+export interface CurrencyColumn {
+  currency: string;
+  /** The balances of the accounts that are not liabilities. */
+  accountsMinor: number;
+  /** The balances of liabilities less the remaining loans, so a debt is negative. */
+  owedMinor: number;
+  totalMinor: number;
+}
+
+export interface NetWorth extends DualAmount {
+  /** The host currency, followed by the home currency if there is one. */
+  columns: CurrencyColumn[];
+  rate: ExchangeRate | null;
+}
+
+export interface NetWorthPoint extends DualAmount {
+  date: string;
+  /** Each currency's own total, which needs no rate. */
+  totals: CurrencyAmount[];
+  /** A total was converted at a rate that is later than `date`. */
+  isEstimate: boolean;
+}
+
+/** Returns the headline figure: all records, future ones included, at the latest rate. */
+export const getNetWorth = memoizeByReference(
+  (ledger: Ledger, history: RateHistory | null): NetWorth => {
+    const columns = listCurrencies(getCurrencies(ledger)).map((currency) =>
+      buildColumn(ledger, currency),
+    );
+    const rate = findLatestRate(history);
+    return { ...valueTotals(ledger, toTotals(columns), rate), columns, rate };
+  },
+);
+
+/** Returns at least two points, oldest first. The last one is the headline figure. */
+export const getNetWorthSeries = memoizeByReference(
+  (
+    ledger: Ledger,
+    history: RateHistory | null,
+    range: NetWorthRange,
+    today: string,
+  ): NetWorthPoint[] => {
+    const startDate =
+      range === 'All'
+        ? findHistoryStart(ledger, today)
+        : addMonthsToDate(today, -RANGE_MONTH_COUNTS[range]);
+    const monthCount = countMonthsBetween(startDate, today);
+    const pastPoints =
+      monthCount > MAX_SAMPLED_MONTH_COUNT
+        ? getMonthEndSeries(ledger, history, addMonthsToMonth(getMonth(today), -1), monthCount)
+        : listPoints(ledger, history, listSampleDates(startDate, today));
+    const { hostMinor, homeMinor, columns } = getNetWorth(ledger, history);
+    const totals = toTotals(columns);
+    return [...pastPoints, { date: today, hostMinor, homeMinor, totals, isEstimate: false }];
+  },
+);
+
+/** Returns the values at the end of the `monthCount` months up to `lastMonth`, oldest first. */
+export function getMonthEndSeries(
+  ledger: Ledger,
+  history: RateHistory | null,
+  lastMonth: string,
+  monthCount: number,
+): NetWorthPoint[] {
+  const dates = Array.from({ length: monthCount }, (_, index) =>
+    getLastDayOfMonth(addMonthsToMonth(lastMonth, index + 1 - monthCount)),
+  );
+  return listPoints(ledger, history, dates);
+}
+
+function buildColumn(ledger: Ledger, currency: string): CurrencyColumn {
+  const accounts = listAccounts(ledger).filter(({ account }) => account.currency === currency);
+  const sumBalances = (isLiability: boolean): number =>
+    sumAmounts(
+      accounts.filter(({ account }) => account.isLiability === isLiability),
+      ({ balanceMinor }) => balanceMinor,
+    );
+  const loans = listLoanStatuses(ledger).filter(({ loan }) => loan.currency === currency);
+  const accountsMinor = sumBalances(false);
+  const owedMinor = sumBalances(true) - sumAmounts(loans, ({ remainingMinor }) => remainingMinor);
+  return { currency, accountsMinor, owedMinor, totalMinor: accountsMinor + owedMinor };
+}
+
+/** Returns the value at the end of each of `dates`, which ascend, in one pass over the months. */
+function listPoints(ledger: Ledger, history: RateHistory | null, dates: string[]): NetWorthPoint[] {
+  const remainingMonths = [...listMonths(ledger.transactionsByMonth)];
+  const closedTotals = new Map(listCurrencies(getCurrencies(ledger)).map((code) => [code, 0]));
+  for (const account of ledger.accounts.values()) {
+    addAmount(closedTotals, account.currency, account.openingBalanceMinor);
+  }
+
+  return dates.map((date) => {
+    const month = getMonth(date);
+    while ((remainingMonths.at(-1) ?? month) < month) {
+      addChanges(closedTotals, ledger, getMonthTransactions(ledger, remainingMonths.pop()!));
+    }
+    const totalsByCurrency = new Map(closedTotals);
+    addChanges(totalsByCurrency, ledger, dropAfter(getMonthTransactions(ledger, month), date));
+    for (const status of listLoanStatuses(ledger)) {
+      addAmount(totalsByCurrency, status.loan.currency, -getLoanBalanceOn(status, date));
+    }
+
+    const totals = toCurrencyAmounts(totalsByCurrency);
+    const rate = findRateOn(history, date);
+    const isEstimate = Boolean(rate?.isEstimate && totals.some((total) => total.amountMinor !== 0));
+    return { date, ...valueTotals(ledger, totals, rate), totals, isEstimate };
+  });
+}
+
+function addChanges(
+  totalsByCurrency: Map<string, number>,
+  ledger: Ledger,
+  transactions: readonly Transaction[],
+): void {
+  sumBalanceChanges(transactions).forEach((changeMinor, accountId) => {
+    const account = ledger.accounts.get(accountId);
+    if (account) addAmount(totalsByCurrency, account.currency, changeMinor);
+  });
+}
+
+/** Returns `transactions` itself if none is after `date`, which keeps its memoized sums valid. */
+function dropAfter(transactions: readonly Transaction[], date: string): readonly Transaction[] {
+  const index = transactions.findIndex((transaction) => transaction.date <= date);
+  if (index === 0) return transactions;
+  return index < 0 ? [] : transactions.slice(index);
+}
+
+function valueTotals(
+  ledger: Ledger,
+  totals: CurrencyAmount[],
+  rate: ExchangeRate | null,
+): DualAmount {
+  const currencies = getCurrencies(ledger);
+  return sumDualAmounts(
+    totals.map((total) => toDualAmount(total, currencies, rate)),
+    currencies,
+  );
+}
+
+function toTotals(columns: CurrencyColumn[]): CurrencyAmount[] {
+  return columns.map(({ currency, totalMinor }) => ({ currency, amountMinor: totalMinor }));
+}
+
+/** Returns the day before the first transaction, and at least a month before `today`. */
+function findHistoryStart(ledger: Ledger, today: string): string {
+  const monthAgo = addMonthsToDate(today, -1);
+  const earliestDate = findEarliestDate(ledger);
+  return earliestDate && earliestDate <= monthAgo ? addDaysToDate(earliestDate, -1) : monthAgo;
+}
+
+/** Returns evenly spaced dates from `startDate` up to, but not including, `endDate`. */
+function listSampleDates(startDate: string, endDate: string): string[] {
+  const dayCount = countDaysBetween(startDate, endDate);
+  const intervalCount = Math.min(dayCount, MAX_INTERVAL_COUNT);
+  return Array.from({ length: intervalCount }, (_, index) =>
+    addDaysToDate(startDate, Math.round((index * dayCount) / intervalCount)),
+  );
+}

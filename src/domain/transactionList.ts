@@ -1,0 +1,168 @@
+import { getSignedAmount, isIncomeOrSpending } from './balances';
+import { findCategory, listCategoryIdsWithChildren } from './categories';
+import { getMonthTransactions, listMonths, type Ledger } from './ledger';
+import { memoizeByReference } from './memoize';
+import type { Transaction } from './records';
+import { combinePredicates, createSearchPredicate, type TransactionPredicate } from './search';
+import type { CurrencyAmount } from './valuation';
+
+/** As a filter's `categoryId`, it selects the transactions without a category. */
+export const UNCATEGORIZED_ID = 'uncategorized';
+
+/** A criterion that is missing or null matches everything. */
+export interface TransactionFilter {
+  /** Matches either side of a transfer. */
+  accountId?: string | null;
+  /** Includes the category's children. */
+  categoryId?: string | null;
+  currency?: string | null;
+  month?: string | null;
+  query?: string | null;
+}
+
+export interface DateHeader {
+  /** The date again, so that every list item has a unique `id`. */
+  id: string;
+  date: string;
+  /** The day's income less its spending, for each currency that has any. */
+  totals: CurrencyAmount[];
+}
+
+export type TransactionListItem = DateHeader | Transaction;
+
+export interface TransactionTotals {
+  transactionCount: number;
+  /** Income less spending, for each currency that has any. */
+  totals: CurrencyAmount[];
+}
+
+export function isDateHeader(item: TransactionListItem): item is DateHeader {
+  return 'totals' in item;
+}
+
+/** Returns up to `limit` matches, newest first. It reads no more months than that takes. */
+export function filterTransactions(
+  ledger: Ledger,
+  filter: TransactionFilter,
+  limit = Infinity,
+): Transaction[] {
+  return concatenate(listMatchesByMonth(ledger, filter, limit)).slice(0, limit);
+}
+
+/**
+ * Returns the matches under their date headers, newest first, in whole months until there are
+ * `minTransactionCount`. An item keeps its identity until its own content changes.
+ */
+export function listTransactionItems(
+  ledger: Ledger,
+  filter: TransactionFilter,
+  minTransactionCount = Infinity,
+): TransactionListItem[] {
+  const months = listMatchesByMonth(ledger, filter, minTransactionCount);
+  return concatenate(months.map((transactions) => insertDateHeaders(transactions)));
+}
+
+export function getTransactionTotals(ledger: Ledger, filter: TransactionFilter): TransactionTotals {
+  const transactions = filterTransactions(ledger, filter);
+  return { transactionCount: transactions.length, totals: sumByCurrency(transactions) };
+}
+
+function listMatchesByMonth(
+  ledger: Ledger,
+  filter: TransactionFilter,
+  minCount: number,
+): (readonly Transaction[])[] {
+  const query = filter.query?.trim();
+  const isMatch = getPredicate(
+    ledger.categories,
+    query ? ledger.payees : null,
+    filter.accountId,
+    filter.categoryId,
+    filter.currency,
+    query,
+  );
+  const matches: (readonly Transaction[])[] = [];
+  let matchCount = 0;
+  for (const month of filter.month ? [filter.month] : listMonths(ledger.transactionsByMonth)) {
+    if (matchCount >= minCount) break;
+    const transactions = getMonthTransactions(ledger, month);
+    const monthMatches = isMatch ? filterMonth(transactions, isMatch) : transactions;
+    matches.push(monthMatches);
+    matchCount += monthMatches.length;
+  }
+  return matches;
+}
+
+/** The same criteria give the same function, so a save filters only the month that it changed. */
+const getPredicate = memoizeByReference(
+  (
+    categories: Ledger['categories'],
+    payees: Ledger['payees'] | null,
+    accountId: TransactionFilter['accountId'],
+    categoryId: TransactionFilter['categoryId'],
+    currency: TransactionFilter['currency'],
+    query: TransactionFilter['query'],
+  ): TransactionPredicate | null => {
+    const predicates: TransactionPredicate[] = [];
+    if (accountId) {
+      predicates.push((row) => row.accountId === accountId || row.toAccountId === accountId);
+    }
+    if (categoryId) predicates.push(createCategoryPredicate(categories, categoryId));
+    if (currency) predicates.push((row) => row.currency === currency);
+    if (payees && query) predicates.push(createSearchPredicate({ categories, payees }, query));
+    return predicates.length > 0 ? combinePredicates(predicates) : null;
+  },
+);
+
+const filterMonth = memoizeByReference(
+  (transactions: readonly Transaction[], isMatch: TransactionPredicate) =>
+    transactions.filter(isMatch),
+);
+
+const insertDateHeaders = memoizeByReference((transactions: readonly Transaction[]) => {
+  const items: TransactionListItem[] = [];
+  let dayStart = 0;
+  transactions.forEach(({ date }, index) => {
+    if (transactions[index + 1]?.date === date) return;
+    const day = transactions.slice(dayStart, index + 1) as [Transaction, ...Transaction[]];
+    items.push(getDateHeader(...day), ...day);
+    dayStart = index + 1;
+  });
+  return items;
+});
+
+const getDateHeader = memoizeByReference(
+  (newest: Transaction, ...others: Transaction[]): DateHeader => ({
+    id: newest.date,
+    date: newest.date,
+    totals: sumByCurrency([newest, ...others]),
+  }),
+);
+
+function createCategoryPredicate(
+  categories: Ledger['categories'],
+  categoryId: string,
+): TransactionPredicate {
+  if (categoryId === UNCATEGORIZED_ID) {
+    return (row) => isIncomeOrSpending(row) && !findCategory(categories, row.categoryId);
+  }
+  const ids = new Set<string | null>(listCategoryIdsWithChildren(categories, categoryId));
+  return (row) => ids.has(row.categoryId);
+}
+
+function sumByCurrency(transactions: readonly Transaction[]): CurrencyAmount[] {
+  const totals: CurrencyAmount[] = [];
+  for (const transaction of transactions) {
+    if (!isIncomeOrSpending(transaction)) continue;
+    const { currency } = transaction;
+    const total = totals.find((candidate) => candidate.currency === currency);
+    if (total) total.amountMinor += getSignedAmount(transaction);
+    else totals.push({ currency, amountMinor: getSignedAmount(transaction) });
+  }
+  return totals.sort((left, right) => (left.currency < right.currency ? -1 : 1));
+}
+
+/** Several times faster than `flat` for long arrays. */
+function concatenate<Item>(arrays: (readonly Item[])[]): Item[] {
+  return ([] as Item[]).concat(...arrays);
+}
