@@ -1,5 +1,6 @@
 """Gunicorn reads this file from the working directory. Command-line options override it."""
 
+import gc
 import os
 
 bind = "127.0.0.1:8000"
@@ -13,3 +14,8 @@ keepalive = 75
 graceful_timeout = 10
 # The control socket has one fixed path, which two instances on a host would share.
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """A sync page triggers full garbage collections, which need not scan the loaded modules."""
+    gc.freeze()

@@ -80,7 +80,8 @@ def test_replies_match_the_schema_and_are_no_server_errors(
     schema, owner, other_user, resources, existing_values, method, path
 ):
     operation = schema[path][method]
-    headers = {"Authorization": f"Bearer {owner.token}"}
+    # The WSGI transport of Schemathesis does not decompress a response.
+    headers = {"Authorization": f"Bearer {owner.token}", "Accept-Encoding": "identity"}
     path_ids = resources | {"shared": {"id": other_user.uid}}
     has_input = bool(list(operation.body) or list(operation.query))
     modes = list(GenerationMode) if has_input else [GenerationMode.POSITIVE]

@@ -1,5 +1,7 @@
 """The application factory."""
 
+from functools import partial
+
 from apiflask import APIFlask
 from flask import Response
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -15,7 +17,7 @@ from twoshores.jobs import jobs_cli
 from twoshores.json_provider import JsonProvider
 from twoshores.ledger import routes as ledger_routes
 from twoshores.mail import mail
-from twoshores.openapi import document_errors
+from twoshores.openapi import complete_document
 from twoshores.passkeys import routes as passkey_routes
 from twoshores.pin import routes as pin_routes
 from twoshores.rates import routes as rates_routes
@@ -44,7 +46,9 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     """Build the application. Without `settings`, they are read from the environment."""
     settings = settings or load_settings()
     # The default documentation page loads scripts from a CDN.
-    app = APIFlask("twoshores", title="Two Shores API", version="1.0.0", docs_path=None)
+    app = APIFlask(
+        "twoshores", title="Two Shores API", version="1.0.0", docs_path=None, static_folder=None
+    )
     app.json = JsonProvider(app)
     app.config.update(build_flask_config(settings))
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
@@ -58,7 +62,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     register_live_updates(app, settings)
 
     register_error_handlers(app)
-    app.spec_processor(document_errors)
+    app.spec_processor(partial(complete_document, app))
     app.after_request(add_security_headers)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

@@ -13,9 +13,13 @@ token_auth = HTTPTokenAuth()
 token_auth.verify_token(authenticate_token)
 
 
+class ProtectedBlueprint(APIBlueprint):
+    """Marks the operations for which the OpenAPI document declares the token."""
+
+
 def create_protected_blueprint(name: str) -> APIBlueprint:
     """Return a blueprint whose routes all require a session."""
-    blueprint = APIBlueprint(name, __name__)
+    blueprint = ProtectedBlueprint(name, __name__)
 
     @blueprint.before_request
     @blueprint.auth_required(token_auth)

@@ -13,7 +13,7 @@ from twoshores.auth.models import Session, User
 from twoshores.clock import get_current_time
 from twoshores.config import get_settings
 from twoshores.errors import ApiError, ErrorCode, ForbiddenError
-from twoshores.extensions import db
+from twoshores.extensions import db, find_by_id
 
 TOKEN_ALGORITHM = "HS256"
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
@@ -40,7 +40,7 @@ def authenticate_token(token: str) -> Session:
             HTTPStatus.UNAUTHORIZED, ErrorCode.UNAUTHORIZED, "A valid bearer token is required"
         ) from None
 
-    session = db.session.get(Session, UUID(claims["sid"]))
+    session = find_by_id(Session, UUID(claims["sid"]))
     now = get_current_time()
     if session is None or now - session.last_active_at > SESSION_IDLE_TIMEOUT:
         is_user_deleted = db.session.get(User, UUID(claims["sub"])) is None

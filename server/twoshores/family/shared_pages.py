@@ -10,7 +10,7 @@ from twoshores.family import shared_view
 from twoshores.family.models import FamilyLink
 from twoshores.family.schemas import SharedPage
 from twoshores.ledger.models import Account, Category, Payee, Transaction
-from twoshores.sync.service import begin_snapshot
+from twoshores.sync.snapshot import fetch_dicts, open_snapshot
 
 PAGE_SIZE = 2000
 
@@ -36,22 +36,19 @@ TRANSACTIONS_QUERY = shared_view.TRANSACTIONS_QUERY.order_by(Transaction.id)
 
 def read_shared_page(viewer_uid: UUID, owner_uid: UUID, cursor: UUID | None) -> SharedPage:
     """Return the PAGE_SIZE transactions after the id `cursor`, read from one snapshot."""
-    connection = begin_snapshot()
-    parameters = {"owner_uid": owner_uid}
-    if not connection.scalar(IS_VIEWER_QUERY, {**parameters, "viewer_uid": viewer_uid}):
-        raise ForbiddenError("The caller has no active family link to ownerUid")
-
     transactions_query = TRANSACTIONS_QUERY.limit(PAGE_SIZE + 1)
     queries = (
         {**FIRST_PAGE_QUERIES, "transactions": transactions_query}
         if cursor is None
         else {"transactions": transactions_query.where(Transaction.id > cursor)}
     )
-    # Pydantic validates a dict faster than a RowMapping.
-    rows: dict[str, Any] = {
-        name: [row._asdict() for row in connection.execute(query, parameters)]
-        for name, query in queries.items()
-    }
+    parameters = {"owner_uid": owner_uid}
+    with open_snapshot() as connection:
+        if not connection.scalar(IS_VIEWER_QUERY, {**parameters, "viewer_uid": viewer_uid}):
+            raise ForbiddenError("The caller has no active family link to ownerUid")
+        rows: dict[str, Any] = {
+            name: fetch_dicts(connection, query, parameters) for name, query in queries.items()
+        }
     has_more = len(rows["transactions"]) > PAGE_SIZE
     rows["transactions"] = rows["transactions"][:PAGE_SIZE]
     next_cursor = str(rows["transactions"][-1]["id"]) if has_more else None

@@ -78,7 +78,9 @@ def resolve_references(record: Record) -> Targets:
         if (target_id := getattr(record, attribute, None))
     }
     ids = [record.id, *(target_id for _, target_id in references.values())]
-    rows = db.session.execute(TARGETS_QUERY, {"owner_uid": record.owner_uid, "ids": ids})
+    rows = db.session.connection().execute(
+        TARGETS_QUERY, {"owner_uid": record.owner_uid, "ids": ids}
+    )
     found = {(type_name, row_id): Target(*columns) for type_name, row_id, *columns in rows}
 
     own_target = found.get((record.type_name, record.id))

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from twoshores.clock import get_current_time
 from twoshores.errors import ForbiddenError, NotFoundError
-from twoshores.extensions import db
+from twoshores.extensions import db, find_by_id
 from twoshores.ledger.record_type import RecordT, RecordType, WriteContext
 from twoshores.ledger.references import build_deleted_error, resolve_references
 from twoshores.ledger.schemas import RecordWrite
@@ -76,7 +76,7 @@ def delete_record(owner_uid: UUID, record_type: RecordType[RecordT], record_id: 
 
 def find_record(owner_uid: UUID, model: type[RecordT], record_id: UUID) -> RecordT | None:
     """Return the record or None. Raises a 403 error if it belongs to another user."""
-    record = db.session.get(model, record_id)
+    record = find_by_id(model, record_id)
     if record is not None and record.owner_uid != owner_uid:
         raise ForbiddenError(f"Record {record_id} belongs to another user")
     return record

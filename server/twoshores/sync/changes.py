@@ -12,7 +12,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from blinker import Signal
-from sqlalchemy import ColumnElement, delete, func, insert, literal, select, update
+from sqlalchemy import ColumnElement, Row, bindparam, delete, func, insert, literal, select, update
 
 from twoshores.auth.models import User
 from twoshores.clock import get_current_time
@@ -24,6 +24,35 @@ STAMP_STEP = timedelta(microseconds=1)
 
 changes_committing = Signal("Sent before a commit, with the ChangeSet as the sender.")
 changes_committed = Signal("Sent after a commit, with the ChangeSet as the sender.")
+
+# Every write runs these statements. Building one costs more than running it.
+OWNER_LOCK_QUERY = (
+    select(User)
+    .where(User.uid == bindparam("uid"))
+    # FOR NO KEY UPDATE does not block the foreign key checks of other transactions.
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+PROCESSED_REQUEST_QUERY = select(ProcessedRequest.record_id).where(
+    ProcessedRequest.owner_uid == bindparam("uid"),
+    ProcessedRequest.client_request_id == bindparam("request_id"),
+)
+COMMIT_STATEMENT = (
+    insert(ProcessedRequest)
+    .values(
+        owner_uid=bindparam("user"),
+        client_request_id=bindparam("request"),
+        record_id=bindparam("record"),
+        first_stamp=bindparam("first"),
+        last_stamp=bindparam("last"),
+    )
+    .add_cte(
+        update(User)
+        .where(User.uid == bindparam("user"))
+        .values(last_changed_at=bindparam("last"))
+        .cte()
+    )
+)
 
 
 class ChangeSet:
@@ -38,10 +67,12 @@ class ChangeSet:
         # A commit that changes no row makes this value the cursor, so the range includes it.
         self._first_stamp = self._last_stamp
 
-    def find_processed_request(self, client_request_id: UUID | None) -> ProcessedRequest | None:
+    def find_processed_request(self, client_request_id: UUID | None) -> Row[UUID | None] | None:
+        """Return a row with the `record_id` of the committed request, or None for a new one."""
         if client_request_id is None:
             return None
-        return db.session.get(ProcessedRequest, (self.owner.uid, client_request_id))
+        parameters = {"uid": self.owner.uid, "request_id": client_request_id}
+        return db.session.connection().execute(PROCESSED_REQUEST_QUERY, parameters).first()
 
     def require_reset_count(self, reset_count: int | None) -> None:
         """Refuse a write that was queued before the latest "Delete all data"."""
@@ -96,16 +127,14 @@ class ChangeSet:
         self._advance_past(inserted.c.updated_at)
 
     def commit(self, client_request_id: UUID | None = None, record_id: UUID | None = None) -> None:
-        self.owner.last_changed_at = self._last_stamp
-        db.session.add(
-            ProcessedRequest(
-                owner_uid=self.owner.uid,
-                client_request_id=client_request_id or uuid4(),
-                record_id=record_id,
-                first_stamp=self._first_stamp,
-                last_stamp=self._last_stamp,
-            )
-        )
+        parameters = {
+            "user": self.owner.uid,
+            "request": client_request_id or uuid4(),
+            "record": record_id,
+            "first": self._first_stamp,
+            "last": self._last_stamp,
+        }
+        db.session.connection().execute(COMMIT_STATEMENT, parameters)
         changes_committing.send(self)
         db.session.commit()
         changes_committed.send(self)
@@ -124,10 +153,7 @@ class ChangeSet:
 
 def begin_changes(owner_uid: UUID) -> ChangeSet:
     """Lock the owner's row until the end of the database transaction."""
-    # FOR NO KEY UPDATE does not block the foreign key checks of other transactions.
-    owner = db.session.get(
-        User, owner_uid, with_for_update={"key_share": True}, populate_existing=True
-    )
+    owner = db.session.scalar(OWNER_LOCK_QUERY, {"uid": owner_uid})
     if owner is None:
         raise build_user_deleted_error()
     return ChangeSet(owner)

@@ -7,11 +7,11 @@ from uuid import UUID
 from sqlalchemy import Connection, bindparam, func, literal, select, union_all
 
 from twoshores.auth.models import User
-from twoshores.extensions import db
 from twoshores.ledger import models as ledger
 from twoshores.sync.changes import build_user_deleted_error
 from twoshores.sync.models import ProcessedRequest, SyncedRow, Tombstone
 from twoshores.sync.schemas import SyncPage
+from twoshores.sync.snapshot import fetch_dicts, open_snapshot
 
 PAGE_SIZE = 2000
 INITIAL_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
@@ -30,10 +30,6 @@ SYNCED_MODELS: dict[str, type[SyncedRow]] = {
 }
 
 # The statements are built once, because building one costs more than running it.
-OWNER_QUERY = select(User.last_changed_at, User.reset_count, User.reset_at).where(
-    User.uid == bindparam("owner_uid")
-)
-
 IS_CURSOR_KNOWN_QUERY = (
     select(ProcessedRequest.first_stamp <= bindparam("since"))
     .where(
@@ -43,6 +39,10 @@ IS_CURSOR_KNOWN_QUERY = (
     .order_by(ProcessedRequest.last_stamp)
     .limit(1)
 )
+
+OWNER_QUERY = select(
+    User.last_changed_at, User.reset_count, User.reset_at, IS_CURSOR_KNOWN_QUERY.scalar_subquery()
+).where(User.uid == bindparam("owner_uid"))
 
 CHANGE_QUERIES = {
     name: select(literal(name).label("name"), model.updated_at).where(
@@ -87,17 +87,20 @@ ROW_QUERIES = {
 
 def read_page(owner_uid: UUID, since: datetime | None) -> SyncPage:
     """Return the first PAGE_SIZE changes after `since`, read from one snapshot."""
-    connection = begin_snapshot()
-    owner = connection.execute(OWNER_QUERY, {"owner_uid": owner_uid}).first()
+    with open_snapshot() as connection:
+        return read_changes(connection, owner_uid, since or INITIAL_CURSOR)
+
+
+def read_changes(connection: Connection, owner_uid: UUID, since: datetime) -> SyncPage:
+    owner = connection.execute(OWNER_QUERY, {"owner_uid": owner_uid, "since": since}).first()
     if owner is None:
         raise build_user_deleted_error()
-    last_changed_at, reset_count, reset_at = owner
-    since = since or INITIAL_CURSOR
+    last_changed_at, reset_count, reset_at, is_cursor_known = owner
     if since == (last_changed_at or INITIAL_CURSOR):
         return SyncPage(next_cursor=format_cursor(since), reset_count=reset_count)
 
     is_reset = reset_at is not None and INITIAL_CURSOR < since < reset_at
-    is_cursor_unknown = not is_reset and not is_known_cursor(connection, owner_uid, since)
+    is_cursor_unknown = not (is_reset or is_cursor_known or since == INITIAL_CURSOR)
     if is_reset or is_cursor_unknown:
         since = INITIAL_CURSOR
 
@@ -105,7 +108,7 @@ def read_page(owner_uid: UUID, since: datetime | None) -> SyncPage:
     names, until, row_count = connection.execute(PAGE_EXTENT_QUERY, parameters).one()
     has_more = row_count == PAGE_SIZE and until < last_changed_at
     rows: dict[str, Any] = {
-        name: connection.execute(ROW_QUERIES[name], {**parameters, "until": until}).mappings().all()
+        name: fetch_dicts(connection, ROW_QUERIES[name], {**parameters, "until": until})
         for name in names or []
     }
     if "profile" in rows:
@@ -123,17 +126,6 @@ def read_page(owner_uid: UUID, since: datetime | None) -> SyncPage:
             connection.scalar(CHANGE_COUNT_QUERY, parameters) if is_first_of_several else None
         ),
     )
-
-
-def begin_snapshot() -> Connection:
-    """End the current database transaction, and start one whose reads share a snapshot."""
-    db.session.close()
-    return db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-
-
-def is_known_cursor(connection: Connection, owner_uid: UUID, since: datetime) -> bool:
-    parameters = {"owner_uid": owner_uid, "since": since}
-    return since == INITIAL_CURSOR or bool(connection.scalar(IS_CURSOR_KNOWN_QUERY, parameters))
 
 
 def format_cursor(stamp: datetime) -> str:

@@ -1,7 +1,7 @@
 import unicodedata
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from twoshores.clock import get_current_time
 from twoshores.errors import ConflictError, ErrorCode
@@ -10,6 +10,8 @@ from twoshores.ledger import schemas
 from twoshores.ledger.models import Payee, RecurringRule, Transaction
 from twoshores.ledger.record_type import RecordType, WriteContext
 from twoshores.sync.changes import ChangeSet
+
+PAYEE_QUERY = select(Payee).filter_by(owner_uid=bindparam("uid"), normalized_name=bindparam("name"))
 
 
 def validate_payee(payee: Payee, _context: WriteContext) -> None:
@@ -41,9 +43,7 @@ def find_or_create_payee(changes: ChangeSet, name: str) -> Payee:
 
 
 def find_payee(owner_uid: UUID, name: str) -> Payee | None:
-    return db.session.scalar(
-        select(Payee).filter_by(owner_uid=owner_uid, normalized_name=normalize_payee_name(name))
-    )
+    return db.session.scalar(PAYEE_QUERY, {"uid": owner_uid, "name": normalize_payee_name(name)})
 
 
 def normalize_payee_name(name: str) -> str:
