@@ -16,6 +16,8 @@ export type Draft = z.infer<typeof draftSchema>;
 
 /** Unsaved form values by form key. They are held in memory, so a form opens without waiting. */
 export class Drafts {
+  private readonly unremovedKeys = new Set<string>();
+
   private constructor(
     private readonly scope: StorageScope,
     private readonly drafts: Map<string, Draft>,
@@ -45,12 +47,26 @@ export class Drafts {
 
   put(formKey: string, draft: Draft): Promise<void> {
     this.drafts.set(formKey, draft);
+    this.unremovedKeys.delete(formKey);
     return this.scope.write(formKey, draft);
   }
 
-  remove(formKey: string): Promise<void> {
+  async remove(formKey: string): Promise<void> {
     this.drafts.delete(formKey);
-    return this.scope.remove(formKey);
+    this.unremovedKeys.add(formKey);
+    await this.scope.remove(formKey);
+    this.unremovedKeys.delete(formKey);
+  }
+
+  /**
+   * Removes the drafts of saved writes, and repeats failed removals. The server would ignore a second
+   * save of such a draft, because it has seen the request id.
+   */
+  async removeSaved(savedRequestIds: ReadonlySet<string>): Promise<void> {
+    const savedKeys = [...this.drafts]
+      .filter(([, draft]) => savedRequestIds.has(draft.clientRequestId))
+      .map(([formKey]) => formKey);
+    await Promise.all([...savedKeys, ...this.unremovedKeys].map((formKey) => this.remove(formKey)));
   }
 
   clear(): Promise<void> {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { parseStoredValue, type StorageScope } from './storage';
+import { TaskQueue } from './taskQueue';
 import { COLLECTIONS } from '../domain/records';
 import type { Write } from '../domain/writes';
 
@@ -25,15 +26,19 @@ const writeShapeSchema = z.discriminatedUnion('action', [
 const entrySchema = z.object({
   sequence: z.int(),
   clientRequestId: z.string(),
-  /** The `resetCount` that the device had seen when the write was queued. */
-  resetCount: z.int(),
+  /** The `resetCount` that the device had seen when the write was queued, or null if none. */
+  resetCount: z.int().nullable(),
   queuedAt: z.number(),
   write: z.custom<Write>((value) => writeShapeSchema.safeParse(value).success),
+  /** The attempts on which the server failed although it answered other requests. */
+  failures: z.object({ count: z.int(), firstFailedAt: z.number() }).optional(),
   /** Set once the server has refused the write. It is then kept, but no longer sent or applied. */
   rejection: z.object({ code: z.string() }).optional(),
 });
 
 export type OutboxEntry = z.infer<typeof entrySchema>;
+
+type NewEntry = Omit<OutboxEntry, 'sequence'>;
 
 /** The writes that the server has not confirmed. Each has its own key, so each change is atomic. */
 export class Outbox {
@@ -41,7 +46,10 @@ export class Outbox {
   entries: readonly OutboxEntry[] = [];
   /** The stored text of entries that cannot be read, by key. They stay until the user discards them. */
   unreadableEntries: ReadonlyMap<string, string> = new Map();
+  private firstSequence = 1;
   private lastSequence = 0;
+  // A later entry must not be stored, and then sent, before an earlier one.
+  private readonly changes = new TaskQueue();
 
   private constructor(private readonly scope: StorageScope) {}
 
@@ -53,6 +61,7 @@ export class Outbox {
       const entry = parseStoredValue(text, entrySchema);
       if (entry) entries.push(entry);
       else unreadableEntries.set(key, text);
+      outbox.firstSequence = Math.min(outbox.firstSequence, Number(key) || 0);
       outbox.lastSequence = Math.max(outbox.lastSequence, Number(key) || 0);
     }
     outbox.entries = entries.sort(compareBySequence);
@@ -60,28 +69,65 @@ export class Outbox {
     return outbox;
   }
 
-  async append(fields: Omit<OutboxEntry, 'sequence'>): Promise<void> {
-    await this.put({ ...fields, sequence: ++this.lastSequence });
+  /** Returns the entries that are not rejected. */
+  listQueuedEntries(): OutboxEntry[] {
+    return this.entries.filter((entry) => !entry.rejection);
   }
 
-  /** Stores `entry`, replacing the entry that has its sequence number. */
-  async put(entry: OutboxEntry): Promise<void> {
-    await this.scope.write(String(entry.sequence), entry);
-    const others = this.entries.filter(({ sequence }) => sequence !== entry.sequence);
-    this.entries = [...others, entry].sort(compareBySequence);
+  /** Adds an entry at the end, unless one with its `clientRequestId` is queued already. */
+  append(entry: NewEntry): Promise<void> {
+    return this.changes.run(async () => {
+      const requestIds = this.listQueuedEntries().map((queued) => queued.clientRequestId);
+      if (requestIds.includes(entry.clientRequestId)) return;
+      await this.store([{ ...entry, sequence: ++this.lastSequence }]);
+    });
   }
 
-  async remove(entries: readonly OutboxEntry[]): Promise<void> {
-    if (entries.length === 0) return;
-    const sequences = new Set(entries.map(({ sequence }) => sequence));
-    await this.scope.remove(...[...sequences].map(String));
-    this.entries = this.entries.filter(({ sequence }) => !sequences.has(sequence));
+  /** Adds entries before all others. */
+  prepend(entries: readonly NewEntry[]): Promise<void> {
+    return this.changes.run(() => {
+      this.firstSequence -= entries.length;
+      return this.store(
+        entries.map((entry, index) => ({ ...entry, sequence: this.firstSequence + index })),
+      );
+    });
+  }
+
+  /** Replaces entries by sequence number. An entry that was removed meanwhile stays removed. */
+  replace(entries: readonly OutboxEntry[]): Promise<void> {
+    return this.changes.run(() => {
+      const sequences = collectSequences(this.entries);
+      return this.store(entries.filter(({ sequence }) => sequences.has(sequence)));
+    });
+  }
+
+  remove(entries: readonly OutboxEntry[]): Promise<void> {
+    return this.changes.run(async () => {
+      if (entries.length === 0) return;
+      await this.scope.remove(...entries.map(({ sequence }) => String(sequence)));
+      this.entries = this.listEntriesExcept(entries);
+    });
   }
 
   async removeUnreadableEntries(): Promise<void> {
     await this.scope.remove(...this.unreadableEntries.keys());
     this.unreadableEntries = new Map();
   }
+
+  private async store(entries: readonly OutboxEntry[]): Promise<void> {
+    if (entries.length === 0) return;
+    await this.scope.writeMany(entries.map((entry) => [String(entry.sequence), entry]));
+    this.entries = [...this.listEntriesExcept(entries), ...entries].sort(compareBySequence);
+  }
+
+  private listEntriesExcept(entries: readonly OutboxEntry[]): OutboxEntry[] {
+    const sequences = collectSequences(entries);
+    return this.entries.filter(({ sequence }) => !sequences.has(sequence));
+  }
+}
+
+function collectSequences(entries: readonly OutboxEntry[]): Set<number> {
+  return new Set(entries.map(({ sequence }) => sequence));
 }
 
 function compareBySequence(left: OutboxEntry, right: OutboxEntry): number {

@@ -38,50 +38,57 @@ export type Checkpoint = z.infer<typeof checkpointSchema>;
 export class RecordCache {
   ledger: Ledger = EMPTY_LEDGER;
   checkpoint: Checkpoint | null = null;
+  /** False after a failed write, when the stored keys may differ from `ledger`. */
+  private matchesStorage = false;
 
   private constructor(private readonly scope: StorageScope) {}
 
   /** An unreadable cache opens empty, and is downloaded again. */
   static async open(scope: StorageScope): Promise<RecordCache> {
     const cache = new RecordCache(scope);
-    try {
-      await cache.load();
-    } catch {
-      await cache.clear();
-    }
+    await cache.repair();
     return cache;
   }
 
+  /** Reloads the cache after a failed write, as a restart would. Call it before using `checkpoint`. */
+  async repair(): Promise<void> {
+    if (this.matchesStorage) return;
+    const stored = await this.scope
+      .readAll()
+      .then(decodeCache)
+      .catch(() => null);
+    if (!stored) return this.clear();
+
+    const ledger = applyChanges(stored.ledger, stored.unfinishedMoves);
+    if (stored.unfinishedMoves.transactions.size > 0) {
+      await this.writeDifferences(stored.ledger, ledger);
+      await this.scope.remove(MOVED_TRANSACTIONS_KEY);
+    }
+    this.setContent(ledger, stored.checkpoint);
+  }
+
   async store(changes: LedgerChanges, checkpoint: Checkpoint): Promise<void> {
-    // A row that changes month is written to two keys. The journal lets load() finish the move.
+    this.matchesStorage = false;
+    // A row that changes month is written to two keys. The journal lets repair() finish the move.
     const moved = this.findMovedTransactions(changes);
     if (moved.length > 0) await this.scope.write(MOVED_TRANSACTIONS_KEY, encodeTransactions(moved));
     const ledger = applyChanges(this.ledger, changes);
-    await this.writeDifferences(ledger);
+    await this.writeDifferences(this.ledger, ledger);
     if (moved.length > 0) await this.scope.remove(MOVED_TRANSACTIONS_KEY);
     await this.scope.write(CHECKPOINT_KEY, checkpoint);
-    this.ledger = ledger;
-    this.checkpoint = checkpoint;
+    this.setContent(ledger, checkpoint);
   }
 
   async clear(): Promise<void> {
+    this.matchesStorage = false;
     await eraseRecordCache(this.scope);
-    this.ledger = EMPTY_LEDGER;
-    this.checkpoint = null;
+    this.setContent(EMPTY_LEDGER, null);
   }
 
-  private async load(): Promise<void> {
-    const texts = await this.scope.readAll();
-    if (texts.size === 0) return;
-    this.checkpoint = checkpointSchema.parse(JSON.parse(texts.get(CHECKPOINT_KEY) ?? 'null'));
-    this.ledger = decodeLedger(texts);
-
-    const journal = texts.get(MOVED_TRANSACTIONS_KEY);
-    if (journal) {
-      const transactions = indexById(decodeTransactions(JSON.parse(journal)));
-      await this.store({ ...createEmptyChanges(), transactions }, this.checkpoint);
-      await this.scope.remove(MOVED_TRANSACTIONS_KEY);
-    }
+  private setContent(ledger: Ledger, checkpoint: Checkpoint | null): void {
+    this.ledger = ledger;
+    this.checkpoint = checkpoint;
+    this.matchesStorage = true;
   }
 
   private findMovedTransactions({ transactions }: LedgerChanges): Transaction[] {
@@ -92,13 +99,13 @@ export class RecordCache {
     });
   }
 
-  private async writeDifferences(ledger: Ledger): Promise<void> {
+  private async writeDifferences(stored: Ledger, ledger: Ledger): Promise<void> {
     const entries: [string, unknown][] = [];
-    if (ledger.profile !== this.ledger.profile) entries.push([PROFILE_KEY, ledger.profile]);
+    if (ledger.profile !== stored.profile) entries.push([PROFILE_KEY, ledger.profile]);
     for (const name of INDEXED_COLLECTIONS) {
-      if (ledger[name] !== this.ledger[name]) entries.push([name, [...ledger[name].values()]]);
+      if (ledger[name] !== stored[name]) entries.push([name, [...ledger[name].values()]]);
     }
-    const storedMonths = this.ledger.transactionsByMonth;
+    const storedMonths = stored.transactionsByMonth;
     for (const [month, transactions] of ledger.transactionsByMonth) {
       if (transactions !== storedMonths.get(month))
         entries.push([MONTH_KEY_PREFIX + month, encodeTransactions(transactions)]);
@@ -116,6 +123,23 @@ export class RecordCache {
 export async function eraseRecordCache(scope: StorageScope): Promise<void> {
   await scope.remove(CHECKPOINT_KEY);
   await scope.clear();
+}
+
+interface StoredCache {
+  ledger: Ledger;
+  checkpoint: Checkpoint;
+  unfinishedMoves: LedgerChanges;
+}
+
+/** Throws if a value is unreadable or the checkpoint is missing. */
+function decodeCache(texts: ReadonlyMap<string, string>): StoredCache {
+  const journal = texts.get(MOVED_TRANSACTIONS_KEY);
+  const transactions = indexById(journal ? decodeTransactions(JSON.parse(journal)) : []);
+  return {
+    checkpoint: checkpointSchema.parse(JSON.parse(texts.get(CHECKPOINT_KEY) ?? 'null')),
+    ledger: decodeLedger(texts),
+    unfinishedMoves: { ...createEmptyChanges(), transactions },
+  };
 }
 
 function decodeLedger(texts: ReadonlyMap<string, string>): Ledger {

@@ -8,6 +8,7 @@ import type {
   Loan,
   Payee,
   Profile,
+  Records,
   RecurringRule,
   Transaction,
 } from './records';
@@ -94,7 +95,14 @@ export function findFields<C extends Collection>(
   id: string,
 ): Fields[C] | undefined {
   const record = findRecord<Collection>(ledger, collection, id);
-  if (!record) return undefined;
+  return record && toFields<C>(ledger, record);
+}
+
+/** Returns the editable fields of `record`. `ledger` supplies the name of its payee. */
+export function toFields<C extends Collection = Collection>(
+  ledger: Ledger,
+  record: Records[Collection],
+): Fields[C] {
   if ('receiptId' in record) {
     const { id: _id, createdAt, receiptId, ...transaction } = record;
     return toEntryFields(ledger, transaction) as Fields[C];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { StorageScope } from '../database/storage';
+import { TaskQueue } from '../database/taskQueue';
 import type { CurrencyPair } from '../domain/rates';
 import type { ApiClient, Schemas } from './api/client';
 
@@ -30,7 +31,7 @@ export interface RateRequirement extends CurrencyPair {
 
 /** Keeps the rate history of the user's currency pair on the device. */
 export class RateService {
-  private pendingRefresh: Promise<void> = Promise.resolve();
+  private readonly refreshes = new TaskQueue();
 
   private constructor(
     private readonly api: ApiClient,
@@ -54,18 +55,24 @@ export class RateService {
 
   /** Downloads rates unless the cache meets `requirement` and is at most 12 hours old. */
   refresh(requirement: RateRequirement): Promise<void> {
-    this.pendingRefresh = this.pendingRefresh.then(async () => {
-      if (isUsable(this.state.rateCache, requirement)) return;
-      try {
-        const rateCache = await fetchRates(this.api, requirement);
-        await this.scope.write(CACHE_KEY, rateCache);
-        this.state = { rateCache, isRateStale: false };
-      } catch {
-        this.state = { ...this.state, isRateStale: true };
-      }
+    return this.refreshes.run(async () => {
+      const { rateCache } = this.state;
+      const usableCache = isUsable(rateCache, requirement)
+        ? rateCache
+        : await this.downloadRates(requirement);
+      const isRateStale = usableCache === null;
+      if (isRateStale === this.state.isRateStale && (usableCache ?? rateCache) === rateCache)
+        return;
+      this.state = { rateCache: usableCache ?? rateCache, isRateStale };
       this.onChange(this.state);
     });
-    return this.pendingRefresh;
+  }
+
+  /** Returns null if the download fails. Rates that cannot be stored are still usable. */
+  private async downloadRates(requirement: RateRequirement): Promise<RateCache | null> {
+    const rateCache = await fetchRates(this.api, requirement).catch(() => null);
+    if (rateCache) await this.scope.write(CACHE_KEY, rateCache).catch(() => undefined);
+    return rateCache;
   }
 }
 

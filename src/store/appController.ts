@@ -7,6 +7,7 @@ import { migrateStorage } from '../database/migrations';
 import { OUTBOX_SCOPE_NAME } from '../database/outbox';
 import { CACHE_SCOPE_NAME, eraseRecordCache } from '../database/recordCache';
 import { createDeviceScope, createUserScope, type StorageScope } from '../database/storage';
+import { TaskQueue } from '../database/taskQueue';
 import type { AppearancePreference, Device, Unsubscribe } from '../device/types';
 import { createApiClient, type ApiClient, type ApiError } from '../services/api/client';
 import {
@@ -48,6 +49,8 @@ export class AppController {
   /** Storage that outlives a sign-out. */
   readonly deviceScope: StorageScope;
   private stopBackgroundTasks: Unsubscribe | undefined;
+  // A sign-out that is still erasing must not erase the data of the next sign-in.
+  private readonly sessionChanges = new TaskQueue();
 
   constructor(private readonly options: AppOptions) {
     this.device = options.device;
@@ -61,8 +64,10 @@ export class AppController {
       this.applyAppearance(
         (await this.deviceScope.read(APPEARANCE_KEY, appearanceSchema)) ?? 'system',
       );
-      const credentials = await readCredentials(this.device.secureStorage);
-      if (credentials) await this.openSession(credentials);
+      await this.sessionChanges.run(async () => {
+        const credentials = await readCredentials(this.device.secureStorage);
+        if (credentials) await this.openSession(credentials);
+      });
       this.store.setState({ status: 'ready' });
     } catch (error) {
       console.error('Reading the stored data failed', error);
@@ -71,17 +76,23 @@ export class AppController {
   }
 
   async signIn(credentials: Credentials): Promise<void> {
-    await writeCredentials(this.device.secureStorage, credentials);
-    await this.openSession(credentials);
+    const { session } = this.store.getState();
+    if (session && session.credentials.uid !== credentials.uid) {
+      await this.endSession(session, { keepsOutbox: true });
+    }
+    await this.sessionChanges.run(async () => {
+      await writeCredentials(this.device.secureStorage, credentials);
+      await this.openSession(credentials);
+    });
   }
 
   /** Removes everything of the user from the device, unsent writes included. It works offline. */
   async signOut(): Promise<void> {
     const { session } = this.store.getState();
     if (!session) return;
-    await this.endSession(session, { keepsOutbox: false });
     // Offline, the session stays in the device list until it is signed out there or expires.
     revokeCurrentSession(session.api).catch(() => undefined);
+    await this.endSession(session, { keepsOutbox: false });
   }
 
   async setAppearance(appearance: AppearancePreference): Promise<void> {
@@ -113,6 +124,7 @@ export class AppController {
         onUnauthorized: (error) => void this.handleUnauthorized(session, error),
       }),
       live: new LiveUpdates(this.options.apiUrl, credentials.token),
+      generateId: () => this.device.generateId(),
       onWriteRejected: this.options.onWriteRejected,
     });
     this.store.setState({ session });
@@ -121,19 +133,27 @@ export class AppController {
 
   private async handleUnauthorized(session: UserSession, error: ApiError): Promise<void> {
     if (session !== this.store.getState().session) return;
-    await this.endSession(session, { keepsOutbox: error.code !== 'account_deleted' });
+    await this.endSession(session, { keepsOutbox: error.code !== 'account_deleted' }).catch(
+      (cause: unknown) => console.error('Erasing the stored data failed', cause),
+    );
     this.options.onSessionEnded(error);
   }
 
-  private async endSession(
+  private endSession(
     session: UserSession,
     { keepsOutbox }: { keepsOutbox: boolean },
   ): Promise<void> {
     this.closeSession();
-    await removeCredentials(this.device.secureStorage);
     const scope = createUserScope(this.device.storage, session.credentials.uid);
-    // The cache goes first and on its own, so that an interrupted sign-out leaves no partial cache.
-    await eraseRecordCache(scope.createChild(CACHE_SCOPE_NAME));
-    await scope.clear((key) => keepsOutbox && key.startsWith(`${OUTBOX_SCOPE_NAME}/`));
+    return this.sessionChanges.run(async () => {
+      try {
+        // The cache goes first and on its own, so that an interruption leaves no partial cache.
+        await eraseRecordCache(scope.createChild(CACHE_SCOPE_NAME));
+        await scope.clear((key) => keepsOutbox && key.startsWith(`${OUTBOX_SCOPE_NAME}/`));
+      } finally {
+        // If the app dies earlier, the next start receives a 401 and erases the rest.
+        await removeCredentials(this.device.secureStorage);
+      }
+    });
   }
 }

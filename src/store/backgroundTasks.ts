@@ -70,8 +70,7 @@ function receiveLiveUpdates({ live, sync }: UserSession, device: Device): Unsubs
   let isInForeground = true;
   const updateConnection = (): void => (isInForeground ? live.connect() : live.disconnect());
   const download = (): void => void sync.sync();
-  updateConnection();
-  return combineSubscriptions([
+  const unsubscribe = combineSubscriptions([
     device.foreground.subscribe((isOn) => {
       isInForeground = isOn;
       updateConnection();
@@ -90,6 +89,8 @@ function receiveLiveUpdates({ live, sync }: UserSession, device: Device): Unsubs
     () => backoff.reset(),
     () => live.disconnect(),
   ]);
+  updateConnection();
+  return unsubscribe;
 }
 
 function keepRatesCurrent(session: UserSession, device: Device): Unsubscribe {

@@ -30,6 +30,7 @@ export interface UserSessionOptions {
   storage: KeyValueStorage;
   api: ApiClient;
   live: LiveUpdates;
+  generateId: () => string;
   onWriteRejected: (error: ApiError) => void;
 }
 
@@ -39,6 +40,7 @@ export async function openUserSession({
   storage,
   api,
   live,
+  generateId,
   onWriteRejected,
 }: UserSessionOptions): Promise<UserSession> {
   const scope = createUserScope(storage, credentials.uid);
@@ -49,16 +51,17 @@ export async function openUserSession({
     Outbox.open(scope.createChild(OUTBOX_SCOPE_NAME)),
     RateService.open(api, scope, publishState),
   ]);
-  const queuedEntries = outbox.entries.filter((entry) => !entry.rejection);
   const drafts = await Drafts.open(
     scope.createChild('drafts'),
-    new Set(queuedEntries.map((entry) => entry.clientRequestId)),
+    new Set(outbox.listQueuedEntries().map((entry) => entry.clientRequestId)),
   );
   const sync = new SyncEngine({
     api,
     cache,
     outbox,
+    generateId,
     onChange: publishState,
+    onConfirmed: (clientRequestIds) => drafts.removeSaved(clientRequestIds),
     onRejected: onWriteRejected,
     onReset: () => drafts.clear(),
   });

@@ -3,8 +3,8 @@ import { parseISO } from 'date-fns';
 
 import type { OutboxEntry } from '../../database/outbox';
 import { createEmptyChanges, indexById, type LedgerChanges } from '../../domain/ledger';
-import type { Collection } from '../../domain/records';
-import type { ApiClient, Schemas } from '../api/client';
+import { COLLECTIONS, type Collection } from '../../domain/records';
+import { ApiError, type ApiClient, type Schemas } from '../api/client';
 
 export type SyncPage = Schemas['SyncPage'];
 
@@ -29,7 +29,10 @@ const TOMBSTONE_COLLECTIONS: Record<Schemas['SyncPage.Tombstone']['type'], Colle
 };
 
 export async function fetchSyncPage(api: ApiClient, since: string | undefined): Promise<SyncPage> {
-  return (await api.get<SyncPage>('/sync', { params: { since } })).data;
+  const { data } = await api.get<SyncPage>('/sync', { params: { since } });
+  // Axios returns a body that is not JSON, such as a truncated one, as a string.
+  if (!data?.nextCursor) throw new ApiError(null, 'network', 'The reply has no nextCursor');
+  return data;
 }
 
 export async function sendWrite(
@@ -70,6 +73,16 @@ export function toLedgerChanges(page: SyncPage): LedgerChanges {
   }
   for (const { type, id } of page.tombstones) changes[TOMBSTONE_COLLECTIONS[type]].set(id, null);
   return changes;
+}
+
+/** Returns the ids of the page's deleted records, and of those that changed after `cursor`. */
+export function listSupersededIds(page: SyncPage, cursor: string): string[] {
+  // A cursor is the `updatedAt` of the last change that it covers.
+  const cursorTime = parseISO(cursor);
+  const newerRows = COLLECTIONS.flatMap<{ id: string; updatedAt: string }>(
+    (name) => page[name],
+  ).filter(({ updatedAt }) => parseISO(updatedAt) > cursorTime);
+  return [...newerRows, ...page.tombstones].map(({ id }) => id);
 }
 
 type ServerFields = Record<'ownerUid' | 'createdAt' | 'updatedAt', string>;

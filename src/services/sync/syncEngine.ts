@@ -1,11 +1,11 @@
 import { Backoff } from './backoff';
-import { fetchSyncPage, sendWrite, toLedgerChanges, type SyncPage } from './requests';
-import type { Outbox, OutboxEntry } from '../../database/outbox';
-import type { RecordCache } from '../../database/recordCache';
+import { Downloader, type DownloaderOptions, type DownloadProgress } from './downloader';
+import { OutboxSender, type FailedWrite } from './outboxSender';
+import type { OutboxEntry } from '../../database/outbox';
+import { TaskQueue } from '../../database/taskQueue';
 import type { Ledger } from '../../domain/ledger';
-import { COLLECTIONS } from '../../domain/records';
 import type { Write } from '../../domain/writes';
-import { ApiError, REQUEST_TIMEOUT_MS, type ApiClient } from '../api/client';
+import { ApiError, REQUEST_TIMEOUT_MS } from '../api/client';
 
 export type SyncFailure = 'network' | 'server' | 'storage';
 
@@ -17,43 +17,46 @@ export interface SyncState {
   unreadableEntries: ReadonlyMap<string, string>;
   /** The first download is complete. */
   hasSynced: boolean;
-  downloadProgress: { rowCount: number; totalCount: number } | null;
+  downloadProgress: DownloadProgress | null;
   /** Why the last attempt failed, or null if it succeeded. */
   syncFailure: SyncFailure | null;
 }
 
-export interface SyncEngineOptions {
-  api: ApiClient;
-  cache: RecordCache;
-  outbox: Outbox;
+export interface SyncEngineOptions extends DownloaderOptions {
   onChange: (state: SyncState) => void;
-  onRejected: (error: ApiError) => void;
-  /** Clears whatever else belongs to the deleted data. It runs again if the app dies meanwhile. */
-  onReset: () => Promise<void>;
+  /** Runs before the entries with these request ids leave the outbox. */
+  onConfirmed: (clientRequestIds: ReadonlySet<string>) => Promise<void>;
 }
 
 /** Sends the outbox in order, then downloads changes into the cache. One run is active at a time. */
 export class SyncEngine {
-  private acceptedRequestIds: ReadonlySet<string> = new Set();
-  private downloadProgress: SyncState['downloadProgress'] = null;
-  private syncFailure: SyncFailure | null = null;
-  private activeRun: Promise<void> = Promise.resolve();
-  private nextRun: Promise<void> | null = null;
-  private isClosed = false;
+  private readonly sender: OutboxSender;
+  private readonly downloader: Downloader;
+  private readonly runs = new TaskQueue();
   private readonly backoff = new Backoff();
-  private readonly replyListeners = new Map<string, () => void>();
+  private readonly replyListeners = new Set<() => void>();
+  private nextRun: Promise<void> | null = null;
+  private syncFailure: SyncFailure | null = null;
+  private isClosed = false;
 
-  constructor(private readonly options: SyncEngineOptions) {}
+  constructor(private readonly options: SyncEngineOptions) {
+    this.sender = new OutboxSender(options);
+    this.downloader = new Downloader(options, {
+      onProgress: () => this.publishState(),
+      // The backup may lack the accepted writes too, so they are sent again.
+      onRestoreDetected: () => this.sender.clearAcceptedRequestIds(),
+    });
+  }
 
   getState(): SyncState {
     const { cache, outbox } = this.options;
     return {
       cache: cache.ledger,
       outbox: outbox.entries,
-      acceptedRequestIds: this.acceptedRequestIds,
+      acceptedRequestIds: this.sender.acceptedRequestIds,
       unreadableEntries: outbox.unreadableEntries,
       hasSynced: cache.checkpoint?.isComplete ?? false,
-      downloadProgress: this.downloadProgress,
+      downloadProgress: this.downloader.progress,
       syncFailure: this.syncFailure,
     };
   }
@@ -61,42 +64,58 @@ export class SyncEngine {
   /** Stores `write` for sending. Rejects if storing fails, in which case nothing is queued. */
   async enqueue(write: Write, clientRequestId: string): Promise<void> {
     const { cache, outbox } = this.options;
-    if (this.listUnsentEntries().some((entry) => entry.clientRequestId === clientRequestId)) return;
-    const resetCount = cache.checkpoint?.resetCount ?? 0;
+    const resetCount = cache.checkpoint?.resetCount ?? null;
     await outbox.append({ write, clientRequestId, resetCount, queuedAt: Date.now() });
     this.publishState();
     void this.sync();
   }
 
   /** Resolves when the server has answered the write, the attempt has failed, or time is up. */
-  async waitForReply(clientRequestId: string): Promise<void> {
-    if (!this.listUnsentEntries().some((entry) => entry.clientRequestId === clientRequestId))
-      return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    await new Promise<void>((resolve) => {
-      timer = setTimeout(resolve, REQUEST_TIMEOUT_MS);
-      this.replyListeners.set(clientRequestId, resolve);
-      void this.sync().then(resolve);
+  waitForReply(clientRequestId: string): Promise<void> {
+    const isUnsent = (): boolean =>
+      this.sender.listUnsentEntries().some((entry) => entry.clientRequestId === clientRequestId);
+    return new Promise((resolve) => {
+      if (!isUnsent()) return resolve();
+      const finish = (): void => {
+        clearTimeout(timer);
+        this.replyListeners.delete(handleReply);
+        resolve();
+      };
+      const handleReply = (): void => {
+        if (!isUnsent()) finish();
+      };
+      const timer = setTimeout(finish, REQUEST_TIMEOUT_MS);
+      this.replyListeners.add(handleReply);
+      void this.sync().then(finish);
     });
-    clearTimeout(timer);
-    this.replyListeners.delete(clientRequestId);
   }
 
   /** Resolves after a run that starts after this call. A failure is published, never thrown. */
   sync(): Promise<void> {
-    this.nextRun ??= this.activeRun.then(() => {
-      this.nextRun = null;
-      this.activeRun = this.run();
-      return this.activeRun;
-    });
+    this.nextRun ??= this.runs
+      .run(() => {
+        this.nextRun = null;
+        return this.run();
+      })
+      .catch((error: unknown) => console.error('A listener of the sync state failed', error));
     return this.nextRun;
   }
 
-  async discardRejectedWrite(sequence: number): Promise<void> {
-    const { outbox } = this.options;
-    await outbox.remove(
-      outbox.entries.filter((entry) => entry.rejection && entry.sequence === sequence),
+  /** Queues rejected entries again, in their original order and with new request ids. */
+  async retryRejectedWrites(sequences: readonly number[]): Promise<void> {
+    const { outbox, generateId } = this.options;
+    await outbox.replace(
+      this.findRejectedEntries(sequences).map(({ rejection, ...entry }) => ({
+        ...entry,
+        clientRequestId: generateId(),
+      })),
     );
+    this.publishState();
+    void this.sync();
+  }
+
+  async discardRejectedWrite(sequence: number): Promise<void> {
+    await this.options.outbox.remove(this.findRejectedEntries([sequence]));
     this.publishState();
   }
 
@@ -111,101 +130,55 @@ export class SyncEngine {
   }
 
   private async run(): Promise<void> {
-    if (this.isClosed) return;
+    if (this.isClosed || this.backoff.isThrottled) return;
+    let retryAfterMs: number | undefined;
     try {
-      const isOutboxSent = await this.sendOutbox();
+      const failedWrite = await this.sendOutbox();
+      if (this.isClosed) return;
       await this.downloadChanges();
-      this.syncFailure = isOutboxSent ? null : 'server';
+      if (failedWrite) await this.sender.recordFailure(failedWrite);
+      this.syncFailure = failedWrite ? 'server' : null;
     } catch (error) {
       this.syncFailure = classifyFailure(error);
+      if (error instanceof ApiError) retryAfterMs = error.retryAfterMs;
     }
-    if (this.syncFailure && !this.isClosed) this.backoff.schedule(() => void this.sync());
+    if (this.isClosed) return;
+    const hasWork = this.syncFailure !== null || this.sender.listUnsentEntries().length > 0;
+    if (hasWork) this.backoff.schedule(() => void this.sync(), retryAfterMs);
     else this.backoff.reset();
     this.publishState();
   }
 
-  /** Returns false if the server failed on a write. Downloading may still work then. */
-  private async sendOutbox(): Promise<boolean> {
-    for (
-      let [entry] = this.listUnsentEntries();
-      entry && !this.isClosed;
-      [entry] = this.listUnsentEntries()
-    ) {
-      try {
-        await sendWrite(this.options.api, entry);
-        this.acceptedRequestIds = new Set([...this.acceptedRequestIds, entry.clientRequestId]);
-      } catch (error) {
-        if (!(error instanceof ApiError) || error.code === 'network') throw error;
-        if (!error.isRefusal) return false;
-        await this.rejectEntry(entry, error);
-      }
+  /** Stops at a write that the server fails on. Downloading may still work then. */
+  private async sendOutbox(): Promise<FailedWrite | null> {
+    let [entry] = this.sender.listUnsentEntries();
+    while (entry && !this.isClosed) {
+      const failedWrite = await this.sender.sendEntry(entry);
+      if (failedWrite) return failedWrite;
       this.publishState();
-      this.replyListeners.get(entry.clientRequestId)?.();
+      this.replyListeners.forEach((listener) => listener());
+      [entry] = this.sender.listUnsentEntries();
     }
-    return true;
-  }
-
-  private async rejectEntry(entry: OutboxEntry, error: ApiError): Promise<void> {
-    if (error.code === 'data_reset') return this.options.outbox.remove([entry]);
-    await this.options.outbox.put({ ...entry, rejection: { code: error.code } });
-    this.options.onRejected(error);
+    return null;
   }
 
   private async downloadChanges(): Promise<void> {
-    const { api, cache, outbox } = this.options;
-    let page: SyncPage;
-    do {
-      page = await fetchSyncPage(api, cache.checkpoint?.cursor);
-      await this.storePage(page);
-      if (page.hasMore) this.publishState();
-    } while (page.hasMore);
-
+    const { outbox, onConfirmed } = this.options;
+    await this.downloader.downloadChanges();
     // Nothing was sent during the download, so the cache now reflects every accepted write.
-    await outbox.remove(
-      outbox.entries.filter((entry) => !entry.rejection && this.isAccepted(entry)),
-    );
-    if (this.acceptedRequestIds.size > 0) this.acceptedRequestIds = new Set();
-  }
-
-  private async storePage(page: SyncPage): Promise<void> {
-    const { cache, outbox, onReset } = this.options;
-    await outbox.remove(outbox.entries.filter((entry) => entry.resetCount < page.resetCount));
-    if (page.isReset) {
-      await outbox.removeUnreadableEntries();
-      await onReset();
+    const acceptedEntries = this.sender.listAcceptedEntries();
+    if (acceptedEntries.length > 0) {
+      await onConfirmed(this.sender.acceptedRequestIds);
+      await outbox.remove(acceptedEntries);
     }
-    if (page.isReset || page.isCursorUnknown) await cache.clear();
-    if (page.nextCursor === cache.checkpoint?.cursor && cache.checkpoint.isComplete) return;
-
-    const isComplete = !page.hasMore || (cache.checkpoint?.isComplete ?? false);
-    await cache.store(toLedgerChanges(page), {
-      cursor: page.nextCursor,
-      resetCount: page.resetCount,
-      isComplete,
-    });
-    this.trackDownloadProgress(page);
+    this.sender.clearAcceptedRequestIds();
   }
 
-  private trackDownloadProgress(page: SyncPage): void {
-    const progress = page.totalCount
-      ? { rowCount: 0, totalCount: page.totalCount }
-      : this.downloadProgress;
-    const pageRowCount = COLLECTIONS.reduce(
-      (count, name) => count + page[name].length,
-      page.tombstones.length,
-    );
-    this.downloadProgress =
-      progress && page.hasMore ? { ...progress, rowCount: progress.rowCount + pageRowCount } : null;
-  }
-
-  private listUnsentEntries(): OutboxEntry[] {
+  private findRejectedEntries(sequences: readonly number[]): OutboxEntry[] {
+    const sequenceSet = new Set(sequences);
     return this.options.outbox.entries.filter(
-      (entry) => !entry.rejection && !this.isAccepted(entry),
+      (entry) => entry.rejection && sequenceSet.has(entry.sequence),
     );
-  }
-
-  private isAccepted(entry: OutboxEntry): boolean {
-    return this.acceptedRequestIds.has(entry.clientRequestId);
   }
 
   private publishState(): void {
