@@ -2,6 +2,7 @@
 
 import re
 import signal
+import socket
 from contextlib import ExitStack
 from datetime import UTC
 
@@ -92,6 +93,8 @@ def bind_server(host: str, port: int) -> WSGIServer:
         server.init_socket()
     except OSError as error:
         raise SystemExit(f"Cannot listen on {host}:{port} ({error.strerror}).") from None
+    # Headers and body are separate writes, and Nagle's algorithm delays the body by 40 ms.
+    server.socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     return server
 
 

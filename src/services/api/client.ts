@@ -51,7 +51,8 @@ export function createApiClient({ baseUrl, token, onUnauthorized }: ApiClientOpt
   client.interceptors.response.use(
     (response) => {
       // A captive portal answers any request with 200 and a page of its own.
-      if (String(response.headers['content-type']).startsWith('text/html')) {
+      const isHtml = String(response.headers['content-type']).startsWith('text/html');
+      if (isHtml && response.status !== 204) {
         throw new ApiError(null, 'network', 'The reply is an HTML page');
       }
       return response;
