@@ -81,6 +81,8 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         },
         "COMPRESS_ALGORITHM": "gzip",
         "COMPRESS_LEVEL": 3,
+        # A smaller body fits in one packet anyway.
+        "COMPRESS_MIN_SIZE": 1400,
         "OPENAPI_VERSION": "3.1.0",
         # document_errors adds the one error shape to every operation instead.
         "AUTO_404_RESPONSE": False,
