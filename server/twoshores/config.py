@@ -74,8 +74,8 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
             "pool_size": 10,
             "max_overflow": 0,
             "pool_timeout": 10,
-            # Replaces the connections that a restart of PostgreSQL closed.
-            "pool_pre_ping": True,
+            # The most recently used connection has the most statements prepared.
+            "pool_use_lifo": True,
             # Keeps amounts and notes out of logged exceptions.
             "hide_parameters": True,
         },

@@ -1,6 +1,7 @@
 """Session tokens: a signed JWT that points at a revocable row."""
 
 from datetime import timedelta
+from functools import lru_cache
 from http import HTTPStatus
 from uuid import UUID
 
@@ -16,6 +17,7 @@ from twoshores.errors import ApiError, ErrorCode, ForbiddenError
 from twoshores.extensions import db, find_by_id
 
 TOKEN_ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 4096
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 LAST_ACTIVE_RESOLUTION = timedelta(minutes=1)
 
@@ -28,22 +30,26 @@ def create_session(owner_uid: UUID, device_name: str, app_name: str) -> str:
     db.session.add(session)
     db.session.commit()
     claims = {"sub": str(owner_uid), "sid": str(session.id)}
-    return jwt.encode(claims, load_signing_key(), algorithm=TOKEN_ALGORITHM)
+    return jwt.encode(
+        claims, load_signing_key(get_settings().secret_key), algorithm=TOKEN_ALGORITHM
+    )
 
 
 def authenticate_token(token: str) -> Session:
-    """Return the active session of `token`, or raise a 401 error."""
+    """Return the active session of `token`, or raise a 401 error. Call it before any query."""
     try:
-        claims = jwt.decode(token, load_signing_key(), algorithms=[TOKEN_ALGORITHM])
+        uid, session_id = decode_token(token, get_settings().secret_key)
     except (jwt.InvalidTokenError, UnicodeEncodeError):
         raise ApiError(
             HTTPStatus.UNAUTHORIZED, ErrorCode.UNAUTHORIZED, "A valid bearer token is required"
         ) from None
 
-    session = find_by_id(Session, UUID(claims["sid"]))
+    # Autocommit saves the round trips of BEGIN and COMMIT.
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    session = find_by_id(Session, session_id)
     now = get_current_time()
     if session is None or now - session.last_active_at > SESSION_IDLE_TIMEOUT:
-        is_user_deleted = db.session.get(User, UUID(claims["sub"])) is None
+        is_user_deleted = db.session.get(User, uid) is None
         code = ErrorCode.ACCOUNT_DELETED if is_user_deleted else ErrorCode.UNAUTHORIZED
         raise ApiError(HTTPStatus.UNAUTHORIZED, code, "The session has ended")
 
@@ -51,8 +57,16 @@ def authenticate_token(token: str) -> Session:
         db.session.execute(
             update(Session).where(Session.id == session.id).values(last_active_at=now)
         )
-        db.session.commit()
+    # This frees the connection, which a slowly arriving request body would otherwise occupy.
+    db.session.commit()
     return session
+
+
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def decode_token(token: str, secret_key: str) -> tuple[UUID, UUID]:
+    """Return the uid and the session id. A token has no expiry, so the result never changes."""
+    claims = jwt.decode(token, load_signing_key(secret_key), algorithms=[TOKEN_ALGORITHM])
+    return UUID(claims["sub"]), UUID(claims["sid"])
 
 
 def list_sessions(current_session: Session) -> list[schemas.Session]:
@@ -93,5 +107,5 @@ def build_expiry_condition() -> ColumnElement[bool]:
     return Session.last_active_at < get_current_time() - SESSION_IDLE_TIMEOUT
 
 
-def load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key, TOKEN_ALGORITHM)
+def load_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, TOKEN_ALGORITHM)
