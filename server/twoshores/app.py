@@ -47,7 +47,11 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     settings = settings or load_settings()
     # The default documentation page loads scripts from a CDN.
     app = APIFlask(
-        "twoshores", title="Two Shores API", version="1.0.0", docs_path=None, static_folder=None
+        "twoshores",
+        title="Two Shores API",
+        version="1.0.0",
+        docs_path=None,
+        static_folder=None,  # type: ignore[arg-type]
     )
     app.json = JsonProvider(app)
     app.config.update(build_flask_config(settings))
