@@ -2,6 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
+const NODE_GLOBALS = { __dirname: 'readonly' };
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**', 'e2e/**', 'playwright.config.ts'];
 
 // A layer may import only the layers after it.
@@ -24,6 +25,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 module.exports = defineConfig([
   globalIgnores(['dist', 'server', '**/.expo', 'src/services/api/schema.d.ts']),
   expoConfig,
+  { files: ['**/*.js'], languageOptions: { globals: NODE_GLOBALS } },
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {

@@ -49,7 +49,7 @@ export interface Device {
   appName: string;
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
-  /** Whether the API is reachable. */
+  /** Whether the device has a network connection. */
   network: StatusSource;
   /** Whether the app is in the foreground. */
   foreground: StatusSource;

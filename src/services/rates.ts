@@ -93,3 +93,9 @@ async function fetchRates(api: ApiClient, requirement: RateRequirement): Promise
   const rates = [...earlierRates, { rateDate: latest.rateDate, rate: latest.rate }];
   return { ...requirement, rates, fetchedAt: Date.now() };
 }
+
+export async function fetchSupportedCurrencies(
+  api: ApiClient,
+): Promise<Schemas['CurrencyList']['currencies']> {
+  return (await api.get<Schemas['CurrencyList']>('/rates/currencies')).data.currencies;
+}

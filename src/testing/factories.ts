@@ -1,5 +1,11 @@
 // Builders of valid records. A test passes only the fields that matter to it.
-import { applyChanges, EMPTY_LEDGER, indexById, type Ledger } from '../domain/ledger';
+import {
+  applyChanges,
+  EMPTY_LEDGER,
+  indexById,
+  type Ledger,
+  type LedgerChanges,
+} from '../domain/ledger';
 import type { RateHistory } from '../domain/rates';
 import type {
   Account,
@@ -149,7 +155,11 @@ export function buildRecurringRule(
 export type LedgerRecords = { [C in Collection]?: Records[C][] } & { profile?: Profile };
 
 export function buildLedger(records: LedgerRecords = {}): Ledger {
-  return applyChanges(EMPTY_LEDGER, {
+  return applyChanges(EMPTY_LEDGER, buildChanges(records));
+}
+
+export function buildChanges(records: LedgerRecords): LedgerChanges {
+  return {
     profile: records.profile ?? buildProfile(),
     accounts: indexById(records.accounts ?? []),
     categories: indexById(records.categories ?? []),
@@ -158,7 +168,7 @@ export function buildLedger(records: LedgerRecords = {}): Ledger {
     loans: indexById(records.loans ?? []),
     recurringRules: indexById(records.recurringRules ?? []),
     transactions: indexById(records.transactions ?? []),
-  });
+  };
 }
 
 /** `ratesByDate` holds units of `quote` for one EUR, oldest first. */

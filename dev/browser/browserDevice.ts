@@ -1,0 +1,26 @@
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserDialogs } from './browserDialogs';
+import { installPreviewStyles } from './previewStyles';
+import { createCommonAdapters } from '../../src/device/commonAdapters';
+import type { Device } from '../../src/device/types';
+
+/** Stand-ins for the adapters that need a phone. */
+export function createBrowserDevice(apiUrl: string): Device {
+  installPreviewStyles();
+  return {
+    ...createCommonAdapters(apiUrl),
+    deviceName: 'Browser',
+    appName: 'Two Shores (preview)',
+    secureStorage: {
+      getItem: async (key) => localStorage.getItem(`secure/${key}`),
+      setItem: async (key, value) => localStorage.setItem(`secure/${key}`, value),
+      removeItem: async (key) => localStorage.removeItem(`secure/${key}`),
+    },
+    dialogs: browserDialogs,
+    DatePicker: BrowserDatePicker,
+    applyAppearance: (preference) => {
+      document.documentElement.style.colorScheme =
+        preference === 'system' ? 'light dark' : preference;
+    },
+  };
+}

@@ -1,0 +1,86 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import {
+  createNavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
+} from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastHost } from './components/ToastHost';
+import { AppContext, useAppState } from './context/AppContext';
+import { ThemeProvider } from './context/ThemeProvider';
+import type { Device } from './device/types';
+import { t } from './locales';
+import type { NavigationRef } from './navigation/MainNavigator';
+import { RootView } from './navigation/RootView';
+import type { StackParams } from './navigation/types';
+import { CrashScreen } from './screens/system/CrashScreen';
+import { AppController } from './store/appController';
+import { FONT_FILES } from './theme/tokens';
+import { describeError, showErrorToast, showToast } from './utils/feedback';
+
+export interface AppDependencies {
+  apiUrl: string;
+  device: Device;
+}
+
+export interface AppInstance {
+  App: ComponentType;
+  controller: AppController;
+  navigationRef: NavigationContainerRefWithCurrent<StackParams>;
+}
+
+/** Builds the app on the given dependencies, and starts reading the stored data. */
+export function createApp({ apiUrl, device }: AppDependencies): AppInstance {
+  const navigationRef = createNavigationContainerRef<StackParams>();
+  const controller = new AppController({
+    apiUrl,
+    device,
+    onWriteRejected: (error) =>
+      showToast('error', t('sync.notSaved', { reason: describeError(error) })),
+    onSessionEnded: showErrorToast,
+  });
+  void preventAutoHideAsync();
+  void controller.start();
+
+  function App(): ReactElement {
+    return (
+      <AppContext value={controller}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <ThemeProvider>
+                <AppContent navigationRef={navigationRef} />
+              </ThemeProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </AppContext>
+    );
+  }
+  return { App, controller, navigationRef };
+}
+
+function AppContent({ navigationRef }: { navigationRef: NavigationRef }): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  const isStarting = useAppState((state) => state.status === 'starting');
+  const isReady = !isStarting && (areFontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <>
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <RootView navigationRef={navigationRef} />
+      </ErrorBoundary>
+      <ToastHost />
+    </>
+  );
+}

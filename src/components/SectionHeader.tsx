@@ -1,0 +1,49 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useCurrencyColor, useProfile } from '../hooks/useUserState';
+import { t } from '../locales';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { getCurrencyName } from '../locales/currencyNames';
+import type { ColorName } from '../theme/colors';
+import { spacing } from '../theme/tokens';
+
+/** `children`, such as a total, sit at the trailing edge. */
+export function SectionHeader({
+  title,
+  color = 'textSecondary',
+  children,
+}: PropsWithChildren<{ title: string; color?: ColorName }>): ReactElement {
+  return (
+    <Row justify="space-between" style={styles.header}>
+      <Text role="heading" variant="section" color={color} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+/** For example "Host · Euro", in that currency's colour. */
+export function CurrencyHeader({
+  currency,
+  children,
+}: PropsWithChildren<{ currency: string }>): ReactElement {
+  const { hostCurrency, homeCurrency } = useProfile();
+  const role = t(currency === hostCurrency ? 'common.host' : 'common.home');
+  const name = getCurrencyName(currency);
+  return (
+    <SectionHeader
+      title={homeCurrency ? `${role} · ${name}` : name}
+      color={useCurrencyColor(currency)}
+    >
+      {children}
+    </SectionHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,77 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import type { FieldProps } from './FieldFrame';
+import { SelectField } from './SelectField';
+import { useSession } from '../../context/AppContext';
+import { t } from '../../locales';
+import { getCurrencyName } from '../../locales/currencyNames';
+import { fetchSupportedCurrencies } from '../../services/rates';
+import { describeError } from '../../utils/feedback';
+import { ErrorState } from '../EmptyState';
+import { Skeleton } from '../Skeleton';
+import { BottomSheet } from '../sheets/BottomSheet';
+import { OptionSheet, type Option } from '../sheets/OptionSheet';
+
+interface CurrencyFieldProps extends FieldProps {
+  value: string | null;
+  onChange: (currency: string | null) => void;
+  excludedCurrency: string | null;
+  isOptional?: boolean;
+  disabled?: boolean;
+}
+
+/** Chooses among the currencies that the server has rates for, by name, code or country. */
+export function CurrencyField({
+  value,
+  onChange,
+  excludedCurrency,
+  isOptional,
+  ...fieldProps
+}: CurrencyFieldProps): ReactElement {
+  const { api } = useSession();
+  const [isOpen, setIsOpen] = useState(false);
+  const query = useQuery({
+    queryKey: ['currencies'],
+    queryFn: () => fetchSupportedCurrencies(api),
+  });
+  const sheetProps = { title: fieldProps.label, onClose: () => setIsOpen(false) };
+
+  const options: Option<string | null>[] = (query.data ?? [])
+    .filter(({ code }) => code !== excludedCurrency)
+    .map(({ code, countries }) => ({
+      value: code,
+      label: getCurrencyName(code),
+      detail: code,
+      keywords: countries.join(' '),
+    }))
+    .sort((left, right) => left.label.localeCompare(right.label));
+  if (isOptional) options.unshift({ value: null, label: t('setup.noHomeCurrency') });
+
+  return (
+    <>
+      <SelectField
+        {...fieldProps}
+        valueText={value ? `${getCurrencyName(value)} · ${value}` : undefined}
+        placeholder={isOptional ? t('common.optional') : undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && query.data && (
+        <OptionSheet {...sheetProps} options={options} selectedValue={value} onSelect={onChange} />
+      )}
+      {isOpen && !query.data && (
+        <BottomSheet {...sheetProps} isFullHeight>
+          {query.error ? (
+            <ErrorState
+              title={t('setup.currenciesFailed')}
+              message={describeError(query.error)}
+              onRetry={() => void query.refetch()}
+            />
+          ) : (
+            <Skeleton />
+          )}
+        </BottomSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { RefreshControl, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAsyncAction } from './useAsyncAction';
+import { useSession } from '../context/AppContext';
+import { refreshRates } from '../store/backgroundTasks';
+import { useTheme } from '../theme/theme';
+import { sizes, spacing } from '../theme/tokens';
+
+type ScrollProps = Pick<
+  ScrollViewProps,
+  'refreshControl' | 'keyboardShouldPersistTaps' | 'keyboardDismissMode'
+> & {
+  contentContainerStyle: { paddingBottom: number };
+};
+
+/** Pull to refresh, and room to scroll clear of the tab bar, for a screen's ScrollView or FlashList. */
+export function useScrollProps(onRefresh?: () => Promise<unknown>): ScrollProps {
+  const session = useSession();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const refresh = useAsyncAction(() =>
+    Promise.all([session.sync.sync(), refreshRates(session), onRefresh?.()]),
+  );
+
+  return {
+    refreshControl: (
+      <RefreshControl
+        refreshing={refresh.isRunning}
+        onRefresh={refresh.run}
+        tintColor={colors.accent}
+        colors={[colors.accent]}
+        progressBackgroundColor={colors.card}
+      />
+    ),
+    contentContainerStyle: {
+      paddingBottom: insets.bottom + spacing.xl + (isInTabs ? sizes.tabBar + spacing.lg : 0),
+    },
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'on-drag',
+  };
+}

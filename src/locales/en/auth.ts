@@ -1,0 +1,15 @@
+export const auth = {
+  tagline: 'Your money here and back home, in one picture.',
+  promise: 'No bank logins. No ads. Delete your data any time.',
+  email: 'E-mail',
+  emailPlaceholder: 'you@example.com',
+  sendCode: 'Send me a code',
+  codeTitle: 'Check your e-mail',
+  codeSent: 'We sent a 6-digit code to %{email}. It works for 10 minutes.',
+  code: 'Code',
+  codeIncomplete: 'Enter all 6 digits.',
+  signIn: 'Sign in',
+  resendCode: 'Send a new code',
+  codeResent: 'A new code is on its way.',
+  changeEmail: 'Use another address',
+};

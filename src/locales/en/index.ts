@@ -1,0 +1,19 @@
+import { accounts } from './accounts';
+import { auth } from './auth';
+import { common } from './common';
+import { errors } from './errors';
+import { home } from './home';
+import { setup } from './setup';
+import { sync } from './sync';
+import { validation } from './validation';
+
+export const en = {
+  accounts,
+  auth,
+  common,
+  errors,
+  home,
+  setup,
+  sync,
+  validation,
+};

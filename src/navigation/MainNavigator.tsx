@@ -1,0 +1,69 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ComponentType, type ReactElement, type Ref } from 'react';
+
+import { TabNavigator } from './TabNavigator';
+import { PAGE_ROUTES, SHEET_ROUTES, type Routes } from './routes';
+import type { StackParams } from './types';
+import { useSession } from '../context/AppContext';
+import type { Drafts } from '../database/drafts';
+import { useTheme } from '../theme/theme';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export type NavigationRef = Ref<NavigationContainerRef<StackParams>>;
+
+/** The screens of a user who has completed Setup. */
+export function MainNavigator({ navigationRef }: { navigationRef: NavigationRef }): ReactElement {
+  const { drafts } = useSession();
+  const { isDark, colors } = useTheme();
+  const [initialState] = useState(() => buildInitialState(drafts));
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={initialState}
+      theme={{
+        ...baseTheme,
+        colors: { ...baseTheme.colors, background: colors.background, primary: colors.accent },
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {renderScreens(PAGE_ROUTES)}
+        <Stack.Group
+          screenOptions={{
+            presentation: 'transparentModal',
+            animation: 'fade',
+            animationDuration: 200,
+          }}
+        >
+          {renderScreens(SHEET_ROUTES)}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function renderScreens(routes: Routes): ReactElement[] {
+  return Object.entries(routes).map(([name, component]) => (
+    <Stack.Screen
+      key={name}
+      name={name as keyof StackParams}
+      component={component as ComponentType}
+    />
+  ));
+}
+
+/** Reopens the form that was being filled in when the app last stopped. */
+function buildInitialState(drafts: Drafts): InitialState | undefined {
+  const openRoute = drafts.findOpenRoute();
+  return openRoute ? { routes: [{ name: 'Tabs' }, openRoute] } : undefined;
+}

@@ -1,0 +1,43 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { MainNavigator, type NavigationRef } from './MainNavigator';
+import { SessionContext, useAppState } from '../context/AppContext';
+import { useUserState } from '../hooks/useUserState';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { FirstDownloadScreen } from '../screens/setup/FirstDownloadScreen';
+import { SetupScreen } from '../screens/setup/SetupScreen';
+import { StartFailureScreen } from '../screens/system/StartFailureScreen';
+import { selectProfile } from '../store/selectors';
+
+interface RootViewProps {
+  navigationRef: NavigationRef;
+}
+
+/** Chooses between Sign in, the first download, Setup and the app itself. */
+export function RootView({ navigationRef }: RootViewProps): ReactElement {
+  const status = useAppState((state) => state.status);
+  const session = useAppState((state) => state.session);
+  if (status === 'failed') return <StartFailureScreen />;
+  if (!session) return <SignInScreen />;
+  return (
+    <SessionContext value={session}>
+      <SignedInView key={session.credentials.token} navigationRef={navigationRef} />
+    </SessionContext>
+  );
+}
+
+function SignedInView({ navigationRef }: RootViewProps): ReactElement {
+  // Replies that are not stored on the device, such as the device list. They end with the session.
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } }),
+  );
+  const hasSynced = useUserState((state) => state.hasSynced);
+  const hasProfile = useUserState((state) => selectProfile(state) !== null);
+  if (!hasSynced) return <FirstDownloadScreen />;
+  return (
+    <QueryClientProvider client={queryClient}>
+      {hasProfile ? <MainNavigator navigationRef={navigationRef} /> : <SetupScreen />}
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,81 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Collection } from '../domain/records';
+import type { Fields } from '../domain/writes';
+
+export interface RecordFormParams<C extends Collection> {
+  /** The record to edit. Without it, the form creates one. */
+  id?: string;
+  /** Replaces these fields in what the form opens with. */
+  preset?: Partial<Fields[C]>;
+  /** The ids of a new record, where two devices must arrive at the same ones. */
+  identity?: { recordId: string; clientRequestId: string };
+  /** The refused write that a successful save replaces. */
+  rejectedSequence?: number;
+}
+
+export type TabParams = {
+  Home: undefined;
+  Accounts: undefined;
+  Transactions: undefined;
+  Shared: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  // Accounts and transactions
+  AccountDetail: { id: string };
+  AccountForm: RecordFormParams<'accounts'> | undefined;
+  TransactionForm: RecordFormParams<'transactions'> | undefined;
+  FilteredTransactions: {
+    title: string;
+    month: string;
+    categoryId: string | null;
+    currency?: string;
+  };
+
+  // Planning
+  Budgets: undefined;
+  BudgetForm: RecordFormParams<'budgets'> | undefined;
+  Loans: undefined;
+  LoanDetail: { id: string };
+  LoanForm: RecordFormParams<'loans'> | undefined;
+  RecurringRules: undefined;
+  RecurringRuleForm: RecordFormParams<'recurringRules'> | undefined;
+
+  // Reports
+  MonthlyReport: { month: string } | undefined;
+  Remittances: undefined;
+  RateHistory: undefined;
+
+  // Private space
+  PrivateSpace: undefined;
+
+  // Sharing
+  SharedAccount: { ownerUid: string; accountId: string };
+
+  // Settings
+  Settings: undefined;
+  CategoryForm: RecordFormParams<'categories'> | undefined;
+  PayeeForm: RecordFormParams<'payees'>;
+
+  // Sync and security
+  RejectedWrites: undefined;
+  Devices: undefined;
+  Passkeys: undefined;
+
+  // Tools
+  Export: undefined;
+  Plan: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types useNavigation.
+    interface RootParamList extends StackParams {}
+  }
+}

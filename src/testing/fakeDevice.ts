@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+
+import { MemoryStorage } from './memoryStorage';
+import type { Device } from '../device/types';
+
+export function createStatusSource() {
+  const listeners = new Set<(isOn: boolean) => void>();
+  return {
+    subscribe(listener: (isOn: boolean) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (isOn: boolean) => listeners.forEach((listener) => listener(isOn)),
+  };
+}
+
+export function createFakeDevice(overrides: Partial<Device> = {}) {
+  const secrets = new Map<string, string>();
+  return {
+    deviceName: 'Test phone',
+    appName: 'Two Shores',
+    storage: new MemoryStorage(),
+    secureStorage: {
+      getItem: async (key: string) => secrets.get(key) ?? null,
+      setItem: async (key: string, value: string) => void secrets.set(key, value),
+      removeItem: async (key: string) => void secrets.delete(key),
+    },
+    network: createStatusSource(),
+    foreground: createStatusSource(),
+    dialogs: { choose: async () => null },
+    DatePicker: () => null,
+    applyAppearance: () => undefined,
+    generateId: randomUUID,
+    ...overrides,
+  };
+}
