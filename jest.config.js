@@ -25,6 +25,7 @@ module.exports = {
   projects: [
     {
       displayName: 'logic',
+      testEnvironment: '<rootDir>/src/testing/timeZoneEnvironment.js',
       roots: ['<rootDir>/src', '<rootDir>/dev'],
       testMatch: ['**/*.test.ts'],
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],

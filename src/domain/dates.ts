@@ -1,13 +1,7 @@
 // A date is a `YYYY-MM-DD` string in the device's calendar, and a month is a `YYYY-MM` string.
 // Both compare correctly as strings.
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarDays,
-  endOfMonth,
-  formatISO,
-  parseISO,
-} from 'date-fns';
+import { formatISO, parseISO } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 export const MIN_DATE = '1970-01-01';
 export const MAX_DATE = '2099-12-31';
@@ -35,29 +29,37 @@ export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
-export function getLastDayOfMonth(month: string): string {
-  return toDateString(endOfMonth(toLocalDate(month)));
+export function getDayOfMonth(date: string): number {
+  return Number(date.slice(8));
 }
+
+export function getLastDayOfMonth(month: string): string {
+  return addMonthsToDate(`${getMonth(month)}-31`, 0);
+}
+
+// The arithmetic below uses UTC, where every day exists and has 24 hours. It is also several times
+// faster than parsing and formatting local dates, which a chart or a schedule does for each point.
 
 export function addDaysToDate(date: string, dayCount: number): string {
-  return toDateString(addDays(toLocalDate(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
-/** A day that the target month lacks becomes that month's last day. */
+/** A day that the target month lacks becomes that month's last day. A month means its first day. */
 export function addMonthsToDate(date: string, monthCount: number): string {
-  return toDateString(addMonths(toLocalDate(date), monthCount));
+  const monthIndex = toMonthIndex(date) + monthCount;
+  const year = Math.floor(monthIndex / 12);
+  const month = (monthIndex % 12) + 1;
+  const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
+  const day = Math.min(getDayOfMonth(date) || 1, lastDay);
+  return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 }
 
 export function addMonthsToMonth(month: string, monthCount: number): string {
   return getMonth(addMonthsToDate(month, monthCount));
 }
 
-export function getDayOfMonth(date: string): number {
-  return Number(date.slice(8));
-}
-
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Counts calendar months, so the days of the two dates do not matter. */

@@ -51,7 +51,7 @@ export function filterTransactions(
 
 /**
  * Returns the matches under their date headers, newest first, in whole months until there are
- * `minTransactionCount`. An item keeps its identity until its own content changes.
+ * `minTransactionCount`. A transaction is its own item, and a header is kept until its month changes.
  */
 export function listTransactionItems(
   ledger: Ledger,
@@ -64,7 +64,9 @@ export function listTransactionItems(
 
 export function getTransactionTotals(ledger: Ledger, filter: TransactionFilter): TransactionTotals {
   const transactions = filterTransactions(ledger, filter);
-  return { transactionCount: transactions.length, totals: sumByCurrency(transactions) };
+  const totals: CurrencyAmount[] = [];
+  for (const transaction of transactions) addToTotals(totals, transaction);
+  return { transactionCount: transactions.length, totals };
 }
 
 function listMatchesByMonth(
@@ -121,23 +123,18 @@ const filterMonth = memoizeByReference(
 
 const insertDateHeaders = memoizeByReference((transactions: readonly Transaction[]) => {
   const items: TransactionListItem[] = [];
-  let dayStart = 0;
-  transactions.forEach(({ date }, index) => {
-    if (transactions[index + 1]?.date === date) return;
-    const day = transactions.slice(dayStart, index + 1) as [Transaction, ...Transaction[]];
-    items.push(getDateHeader(...day), ...day);
-    dayStart = index + 1;
-  });
+  let header: DateHeader | undefined;
+  for (const transaction of transactions) {
+    const { date } = transaction;
+    if (header?.date !== date) {
+      header = { id: date, date, totals: [] };
+      items.push(header);
+    }
+    addToTotals(header.totals, transaction);
+    items.push(transaction);
+  }
   return items;
 });
-
-const getDateHeader = memoizeByReference(
-  (newest: Transaction, ...others: Transaction[]): DateHeader => ({
-    id: newest.date,
-    date: newest.date,
-    totals: sumByCurrency([newest, ...others]),
-  }),
-);
 
 function createCategoryPredicate(
   categories: Ledger['categories'],
@@ -150,16 +147,16 @@ function createCategoryPredicate(
   return (row) => ids.has(row.categoryId);
 }
 
-function sumByCurrency(transactions: readonly Transaction[]): CurrencyAmount[] {
-  const totals: CurrencyAmount[] = [];
-  for (const transaction of transactions) {
-    if (!isIncomeOrSpending(transaction)) continue;
-    const { currency } = transaction;
-    const total = totals.find((candidate) => candidate.currency === currency);
-    if (total) total.amountMinor += getSignedAmount(transaction);
-    else totals.push({ currency, amountMinor: getSignedAmount(transaction) });
-  }
-  return totals.sort((left, right) => (left.currency < right.currency ? -1 : 1));
+/** Keeps `totals` in the alphabetical order of their currencies. */
+function addToTotals(totals: CurrencyAmount[], transaction: Transaction): void {
+  if (!isIncomeOrSpending(transaction)) return;
+  const { currency } = transaction;
+  const amountMinor = getSignedAmount(transaction);
+  let index = 0;
+  while (index < totals.length && totals[index]!.currency < currency) index += 1;
+  const total = totals[index];
+  if (total?.currency === currency) total.amountMinor += amountMinor;
+  else totals.splice(index, 0, { currency, amountMinor });
 }
 
 /** Several times faster than `flat` for long arrays. */

@@ -1,4 +1,4 @@
-import type { Ledger, TransactionsByMonth } from './ledger';
+import type { Ledger } from './ledger';
 import { memoizeByReference } from './memoize';
 import type { Account, Category, Entry, Transaction } from './records';
 
@@ -35,14 +35,13 @@ export const getVisibleLedger = memoizeByReference(
     );
     const templates = [...recurringRules.values()].map((rule) => rule.template);
     const hidesPayees = !isUnlocked && Boolean(ledger.profile?.pinHash);
-    const usedPayeeIds = hidesPayees ? collectPayeeIds(transactionsByMonth, templates) : null;
 
     return {
       profile: ledger.profile,
       accounts,
       categories: promoteOrphanedCategories(ledger.categories),
-      payees: usedPayeeIds
-        ? filterRecords(ledger.payees, ({ id }) => usedPayeeIds.has(id))
+      payees: hidesPayees
+        ? filterUsedPayees(ledger.payees, [templates, ...transactionsByMonth.values()])
         : ledger.payees,
       budgets: filterRecords(ledger.budgets, ({ categoryId }) => ledger.categories.has(categoryId)),
       loans: filterRecords(
@@ -124,12 +123,23 @@ const promoteOrphanedCategories = memoizeByReference(
   },
 );
 
-const listPayeeIds = memoizeByReference((entries: readonly Entry[]) => [
-  ...new Set(entries.map((entry) => entry.payeeId)),
-]);
+const collectPayeeIds = memoizeByReference(
+  (entries: readonly Entry[]) => new Set(entries.map((entry) => entry.payeeId)),
+);
 
-function collectPayeeIds(months: TransactionsByMonth, templates: Entry[]): Set<string | null> {
-  return new Set([...months.values(), templates].flatMap((entries) => listPayeeIds(entries)));
+/** Returns the payees that any of `entryLists` uses. It stops reading once all are found. */
+function filterUsedPayees(
+  payees: Ledger['payees'],
+  entryLists: (readonly Entry[])[],
+): Ledger['payees'] {
+  const unusedIds = new Set<string | null>(payees.keys());
+  for (const entries of entryLists) {
+    if (unusedIds.size === 0) return payees;
+    const usedIds = collectPayeeIds(entries);
+    const smallerSet = usedIds.size < unusedIds.size ? usedIds : unusedIds;
+    smallerSet.forEach((id) => usedIds.has(id) && unusedIds.delete(id));
+  }
+  return filterRecords(payees, ({ id }) => !unusedIds.has(id));
 }
 
 function usesOnly(accounts: Accounts, { accountId, toAccountId }: Entry): boolean {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { StorageScope } from '../database/storage';
 import { TaskQueue } from '../database/taskQueue';
-import type { CurrencyPair } from '../domain/rates';
+import type { CurrencyPair, DatedRate } from '../domain/rates';
 import type { ApiClient, Schemas } from './api/client';
 
 const CACHE_KEY = 'rates';
@@ -11,7 +11,8 @@ const MAX_CACHE_AGE_MS = 12 * 60 * 60 * 1000;
 const rateCacheSchema = z.object({
   base: z.string(),
   quote: z.string(),
-  rates: z.array(z.object({ rateDate: z.string(), rate: z.string() })),
+  // Ten years of rates are read at every start, and a schema for each one is ten times slower.
+  rates: z.custom<DatedRate[]>((rates) => Array.isArray(rates) && rates.every(isDatedRate)),
   /** The date from which history was requested. The server may not reach back that far yet. */
   startDate: z.string(),
   fetchedAt: z.number(),
@@ -74,6 +75,10 @@ export class RateService {
     if (rateCache) await this.scope.write(CACHE_KEY, rateCache).catch(() => undefined);
     return rateCache;
   }
+}
+
+function isDatedRate(value: Partial<DatedRate> | null): boolean {
+  return typeof value?.rateDate === 'string' && typeof value.rate === 'string';
 }
 
 function isUsable(cache: RateCache | null, { base, quote, startDate }: RateRequirement): boolean {

@@ -1,0 +1,111 @@
+import { applyWrites } from './applyWrites';
+import { findRecord } from './ledger';
+import { findFields, type Write } from './writes';
+import {
+  buildAccount,
+  buildCategory,
+  buildLedger,
+  buildPayee,
+  buildRecurringRule,
+  buildTransaction,
+} from '../testing/factories';
+
+const bank = buildAccount();
+const payee = buildPayee();
+const expense = buildTransaction(bank);
+const rule = buildRecurringRule(bank, { nextDue: '2027-03-01' });
+const ledger = buildLedger({
+  accounts: [bank],
+  payees: [payee],
+  transactions: [expense],
+  recurringRules: [rule],
+});
+const previous = findFields(ledger, 'transactions', expense.id)!;
+const target = { collection: 'transactions', id: expense.id, previous } as const;
+
+function previewWrites(...writes: Write[]) {
+  return applyWrites(
+    ledger,
+    writes.map((write) => ({ write, queuedAt: 5000 })),
+  );
+}
+
+function buildCreation(id: string, fields: object): Write {
+  return { action: 'create', collection: 'transactions', id, fields: { ...previous, ...fields } };
+}
+
+test('a created transaction is stamped with the time at which it was queued', () => {
+  const preview = previewWrites(buildCreation('new', { amountMinor: 3_00 }));
+
+  expect(findRecord(preview, 'transactions', 'new')).toMatchObject({
+    amountMinor: 3_00,
+    createdAt: 5000,
+    payeeId: null,
+  });
+});
+
+test('a creation that the cache already holds changes nothing', () => {
+  const preview = previewWrites(buildCreation(expense.id, { amountMinor: 3_00 }));
+
+  expect(findRecord(preview, 'transactions', expense.id)).toBe(expense);
+});
+
+test('a payee name matches ignoring case and surrounding spaces', () => {
+  const preview = previewWrites(buildCreation('new', { payeeName: ' CORNER market ' }));
+
+  expect(findRecord(preview, 'transactions', 'new')?.payeeId).toBe(payee.id);
+});
+
+test('two writes with one new payee name add one payee', () => {
+  const preview = previewWrites(
+    buildCreation('first', { payeeName: 'Kiosk' }),
+    buildCreation('second', { payeeName: 'kiosk' }),
+  );
+
+  expect([...preview.payees.values()].map(({ name }) => name)).toEqual(['Corner market', 'Kiosk']);
+});
+
+test('edits of different fields both apply', () => {
+  const preview = previewWrites(
+    { ...target, action: 'update', fields: { note: 'Lunch' } },
+    { ...target, action: 'update', fields: { date: '2026-11-01' } },
+  );
+
+  expect(findRecord(preview, 'transactions', expense.id)).toEqual({
+    ...expense,
+    note: 'Lunch',
+    date: '2026-11-01',
+  });
+});
+
+test('an edit never revives a deleted record', () => {
+  const preview = previewWrites(
+    { ...target, action: 'delete' },
+    { ...target, action: 'update', fields: { note: 'Lunch' } },
+  );
+
+  expect(findRecord(preview, 'transactions', expense.id)).toBeUndefined();
+});
+
+test.each([
+  ['2027-04-01', '2027-04-01'],
+  ['2027-02-01', '2027-03-01'],
+])('a post with the next due date %s leaves the rule at %s', (recurringNextDue, expected) => {
+  const preview = previewWrites(buildCreation('new', { recurringId: rule.id, recurringNextDue }));
+
+  expect(preview.recurringRules.get(rule.id)?.nextDue).toBe(expected);
+});
+
+test.each([
+  ['added by the first profile', null, 1],
+  ['ignored if a profile exists', ledger.profile, 0],
+])('starter categories are %s', (_, profile, expectedCount) => {
+  const fields = { hostCurrency: 'AED', homeCurrency: null, starterCategories: [buildCategory()] };
+
+  const preview = applyWrites({ ...ledger, profile }, [
+    { write: { action: 'saveProfile', fields }, queuedAt: 1 },
+  ]);
+
+  expect(preview.profile?.hostCurrency).toBe('AED');
+  expect(preview.categories.size).toBe(expectedCount);
+});

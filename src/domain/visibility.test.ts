@@ -1,0 +1,127 @@
+import { getBalances } from './balances';
+import { getMonthTransactions } from './ledger';
+import { getVisibleLedger, HIDDEN_ACCOUNT_ID } from './visibility';
+import {
+  buildAccount,
+  buildBudget,
+  buildCategory,
+  buildEntry,
+  buildLedger,
+  buildLoan,
+  buildPayee,
+  buildProfile,
+  buildRecurringRule,
+  buildTransaction,
+  buildTransfer,
+  type LedgerRecords,
+} from '../testing/factories';
+
+const bank = buildAccount();
+const secret = buildAccount({ private: true, currency: 'INR' });
+const secretPayee = buildPayee({ name: 'Jeweller' });
+
+function buildVisibleLedger(records: LedgerRecords, isUnlocked = false) {
+  const profile = buildProfile({ pinHash: 'hash' });
+  return getVisibleLedger(
+    buildLedger({ profile, accounts: [bank, secret], ...records }),
+    isUnlocked,
+  );
+}
+
+describe('the records of a private account', () => {
+  const records = {
+    payees: [secretPayee],
+    transactions: [buildTransaction(secret, { payeeId: secretPayee.id })],
+    recurringRules: [buildRecurringRule(secret)],
+    loans: [buildLoan(secret)],
+  };
+
+  test.each([
+    ['are removed while locked', false, [1, 0, 0, 0, 0]],
+    ['are shown once unlocked', true, [2, 1, 1, 1, 1]],
+  ])('%s', (_, isUnlocked, expectedSizes) => {
+    const { accounts, payees, transactionsByMonth, recurringRules, loans } = buildVisibleLedger(
+      records,
+      isUnlocked,
+    );
+
+    expect(
+      [accounts, payees, transactionsByMonth, recurringRules, loans].map(({ size }) => size),
+    ).toEqual(expectedSizes);
+  });
+});
+
+test('a payee stays visible if a visible transaction or rule uses it', () => {
+  const [shop, landlord] = [buildPayee(), buildPayee({ name: 'Landlord' })];
+
+  const visible = buildVisibleLedger({
+    payees: [shop, secretPayee, landlord],
+    transactions: [
+      buildTransaction(bank, { payeeId: shop.id, date: '2020-01-01' }),
+      buildTransaction(secret, { payeeId: shop.id }),
+    ],
+    recurringRules: [
+      buildRecurringRule(bank, { template: buildEntry(bank, { payeeId: landlord.id }) }),
+    ],
+  });
+
+  expect([...visible.payees.values()]).toEqual([shop, landlord]);
+});
+
+test('a loan that was paid from a private account is removed', () => {
+  const loan = buildLoan(bank);
+
+  const visible = buildVisibleLedger({
+    loans: [loan],
+    transactions: [buildTransaction(secret, { loanId: loan.id })],
+  });
+
+  expect(visible.loans.size).toBe(0);
+});
+
+test('a transfer to a private account keeps only its visible side', () => {
+  const transfer = buildTransfer(bank, secret, {
+    toAmountMinor: 1_100_00,
+    note: 'Ring',
+    payeeId: secretPayee.id,
+  });
+
+  const visible = buildVisibleLedger({ transactions: [transfer] });
+
+  expect(getMonthTransactions(visible, '2027-01')).toMatchObject([
+    {
+      amountMinor: 12_50,
+      toAccountId: HIDDEN_ACCOUNT_ID,
+      toAmountMinor: null,
+      note: '',
+      payeeId: null,
+    },
+  ]);
+});
+
+test('a transfer from a private account shows the amount that arrived', () => {
+  const transfer = buildTransfer(secret, bank, { amountMinor: 900_00, toAmountMinor: 10_00 });
+
+  const visible = buildVisibleLedger({ transactions: [transfer] });
+
+  expect(getMonthTransactions(visible, '2027-01')).toMatchObject([
+    { accountId: HIDDEN_ACCOUNT_ID, amountMinor: 10_00, currency: 'EUR' },
+  ]);
+  expect([...getBalances(visible)]).toEqual([[bank.id, 10_00]]);
+});
+
+test('a transfer with a deleted account is not shown', () => {
+  const visible = buildVisibleLedger({ transactions: [buildTransfer(bank, buildAccount())] });
+
+  expect(visible.transactionsByMonth.size).toBe(0);
+});
+
+test('a deleted category takes its budgets with it, and its children move to the top level', () => {
+  const deleted = buildCategory();
+  const child = buildCategory({ parentId: deleted.id });
+
+  const visible = buildVisibleLedger({ categories: [child], budgets: [buildBudget(deleted)] });
+
+  expect(visible.budgets.size).toBe(0);
+  expect(visible.categories.get(child.id)?.parentId).toBeNull();
+});
