@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildAmortizationSchedule, calculateEmi, getScheduledBalance } from './loans';
 import { MAX_BALANCE_MINOR, sumAmounts } from './money';

@@ -1,4 +1,7 @@
-import { convertAmount, parseAmount, toDecimalText } from './money';
+import Big from 'big.js';
+import * as fc from 'fast-check';
+
+import { convertAmount, divideAmount, parseAmount, toDecimalText } from './money';
 
 describe.each(['.', ','] as const)('parseAmount with the decimal separator "%s"', (separator) => {
   test.each([
@@ -69,4 +72,23 @@ test.each([
   [0, '0.00'],
 ])('toDecimalText(%d) is %j', (amountMinor, expected) => {
   expect(toDecimalText(amountMinor)).toBe(expected);
+});
+
+test('conversions agree with decimal arithmetic in both directions', () => {
+  const amounts = fc.integer();
+  const rates = fc.tuple(fc.integer({ min: 1 }), fc.integer({ min: 4, max: 12 }));
+
+  fc.assert(
+    fc.property(amounts, rates, (amountMinor, [digits, decimalCount]) => {
+      const rate = `${digits}e-${decimalCount}`;
+      const [product, quotient] = [
+        new Big(amountMinor).times(rate),
+        new Big(amountMinor).div(rate),
+      ];
+
+      expect(convertAmount(amountMinor, rate)).toBe(product.round().toNumber() + 0);
+      expect(divideAmount(amountMinor, rate)).toBe(quotient.round().toNumber() + 0);
+    }),
+    { seed: 1 },
+  );
 });

@@ -11,7 +11,7 @@ const MAX_CACHE_AGE_MS = 12 * 60 * 60 * 1000;
 const rateCacheSchema = z.object({
   base: z.string(),
   quote: z.string(),
-  // Ten years of rates are read at every start, and a schema for each one is ten times slower.
+  // Ten years of rates are read at every start, which a schema for each rate would delay.
   rates: z.custom<DatedRate[]>((rates) => Array.isArray(rates) && rates.every(isDatedRate)),
   /** The date from which history was requested. The server may not reach back that far yet. */
   startDate: z.string(),

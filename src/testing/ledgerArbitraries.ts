@@ -1,5 +1,5 @@
 // Random ledgers and rates for property tests. All dates are from December 2026 to February 2027.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   buildAccount,
