@@ -34,6 +34,9 @@ export interface LedgerChanges extends RecordChanges {
   profile: Profile | null;
 }
 
+/** A set of ids, or a map whose keys are ids. */
+type IdSet = Pick<ReadonlySet<string>, 'has' | 'size'> & { keys(): Iterable<string> };
+
 export const EMPTY_LEDGER: Ledger = {
   profile: null,
   accounts: new Map(),
@@ -89,14 +92,15 @@ export function findEarliestDate({ transactionsByMonth }: Ledger): string | unde
   return oldestMonth && transactionsByMonth.get(oldestMonth)?.at(-1)?.date;
 }
 
-/** Returns the transactions whose ids are in `ids`, in one pass. */
+/** Returns the transactions whose ids are in `ids`. */
 export function findTransactions(
   months: TransactionsByMonth,
-  ids: Pick<ReadonlySet<string>, 'has' | 'size'>,
+  ids: IdSet,
 ): Map<string, Transaction> {
   const found = new Map<string, Transaction>();
   for (const transactions of months.values()) {
     if (found.size === ids.size) break;
+    if (!containsAnyId(transactions, ids)) continue;
     for (const transaction of transactions) {
       if (ids.has(transaction.id)) found.set(transaction.id, transaction);
     }
@@ -125,6 +129,20 @@ export function compareTransactions(left: Transaction, right: Transaction): numb
 
 const NO_TRANSACTIONS: readonly Transaction[] = [];
 
+const collectIds = memoizeByReference(
+  (transactions: readonly Transaction[]) => new Set(transactions.map(({ id }) => id)),
+);
+
+/** Iterates over the smaller side, so the cost of a save does not grow with a month's length. */
+function containsAnyId(transactions: readonly Transaction[], ids: IdSet): boolean {
+  if (ids.size >= transactions.length) return transactions.some(({ id }) => ids.has(id));
+  const storedIds = collectIds(transactions);
+  for (const id of ids.keys()) {
+    if (storedIds.has(id)) return true;
+  }
+  return false;
+}
+
 function applyRecordChanges<Item>(
   records: ReadonlyMap<string, Item>,
   changes: ReadonlyMap<string, Item | null>,
@@ -146,7 +164,7 @@ function applyTransactionChanges(
 
   const changedMonths = new Map<string, Transaction[]>();
   for (const [month, transactions] of months) {
-    if (transactions.some(({ id }) => changes.has(id))) {
+    if (containsAnyId(transactions, changes)) {
       changedMonths.set(
         month,
         transactions.filter(({ id }) => !changes.has(id)),
