@@ -5,6 +5,7 @@ import { errors } from './errors';
 import { home } from './home';
 import { setup } from './setup';
 import { sync } from './sync';
+import { transactions } from './transactions';
 import { validation } from './validation';
 
 export const en = {
@@ -15,5 +16,6 @@ export const en = {
   home,
   setup,
   sync,
+  transactions,
   validation,
 };

@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DateHeaderRow } from './DateHeaderRow';
+import { describeTransaction, type DescriptionOptions } from './describeTransaction';
+import { TransactionRow } from './TransactionRow';
+import type { Ledger } from '../../domain/ledger';
+import type { Transaction } from '../../domain/records';
+import {
+  isDateHeader,
+  listTransactionItems,
+  type TransactionFilter,
+  type TransactionListItem,
+} from '../../domain/transactionList';
+import { useScrollProps } from '../../hooks/useScrollProps';
+import { spacing } from '../../theme/tokens';
+
+const PAGE_SIZE = 200;
+
+interface TransactionListProps extends DescriptionOptions {
+  /** The user's visible ledger, or another owner's, which has no profile. */
+  ledger: Ledger;
+  /** Defaults to the transactions of `accountId`, or to all of them. */
+  filter?: TransactionFilter;
+  /** Replaces the matches of `filter`. */
+  items?: readonly TransactionListItem[];
+  /** Scrolls with the rows, and has no gutter. */
+  header?: ReactElement | null;
+  empty?: ReactElement | null;
+  /** Without it the rows are read-only. Must keep its identity between renders. */
+  onPressTransaction?: (transaction: Transaction) => void;
+  /** Runs on pull to refresh, together with the sync. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** Transactions under their date headers, newest first. It is the scrolling content of a Screen. */
+export function TransactionList({
+  ledger,
+  accountId,
+  filter = { accountId },
+  items,
+  header,
+  empty,
+  hiddenAccountLabel,
+  onPressTransaction,
+  onRefresh,
+}: TransactionListProps): ReactElement {
+  const [minTransactionCount, setMinTransactionCount] = useState(PAGE_SIZE);
+  const data = items ?? listTransactionItems(ledger, filter, minTransactionCount);
+
+  const renderItem = ({ item }: { item: TransactionListItem }): ReactElement => (
+    <View style={styles.item}>
+      {isDateHeader(item) ? (
+        <DateHeaderRow date={item.date} totals={item.totals} />
+      ) : (
+        <TransactionRow
+          transaction={item}
+          onPress={onPressTransaction}
+          {...describeTransaction(ledger, item, { accountId, hiddenAccountLabel })}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={data}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => (isDateHeader(item) ? 'header' : 'transaction')}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      onEndReached={() => setMinTransactionCount(data.length + PAGE_SIZE)}
+      onEndReachedThreshold={2}
+      // By default the list anchors to its first visible row, which hides a new row above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...useScrollProps(onRefresh)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: spacing.lg, paddingTop: 6 },
+});

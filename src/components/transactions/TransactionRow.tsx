@@ -1,0 +1,88 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TransactionDescription } from './describeTransaction';
+import { isIncomeOrSpending } from '../../domain/balances';
+import type { Transaction } from '../../domain/records';
+import { hasHiddenSide } from '../../domain/visibility';
+import { useConversionText } from '../../hooks/useConversionText';
+import { useUserState } from '../../hooks/useUserState';
+import { t } from '../../locales';
+import { spacing } from '../../theme/tokens';
+import { Amount } from '../Amount';
+import { Badge, PendingBadge } from '../Badge';
+import { Card } from '../Card';
+import { Icon, IconDisc } from '../Icon';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+
+interface TransactionRowProps extends TransactionDescription {
+  transaction: Transaction;
+  /** Must keep its identity between renders. Not called for a transfer with a hidden side. */
+  onPress?: (transaction: Transaction) => void;
+}
+
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+  onPress,
+  title,
+  subtitle,
+  icon,
+  iconColor,
+  signedAmountMinor,
+  currency,
+  counterAmountText,
+  showsConversion,
+}: TransactionRowProps): ReactElement {
+  const isUpcoming = useUserState((state) => transaction.date > state.today);
+  const conversionText = useConversionText(transaction.amountMinor, currency, transaction.date);
+  const caption = counterAmountText ?? (showsConversion ? conversionText : undefined);
+  const isIncome = signedAmountMinor > 0 && isIncomeOrSpending(transaction);
+  return (
+    <Card
+      variant="row"
+      testID="transaction-row"
+      onPress={onPress && !hasHiddenSide(transaction) ? () => onPress(transaction) : undefined}
+    >
+      <IconDisc icon={icon} color={iconColor} />
+      <Column fill gap="xxs">
+        <Row gap="xs">
+          <Text variant="label" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          {transaction.receiptId !== null && (
+            <View accessible role="img" aria-label={t('transactions.hasReceipt')}>
+              <Icon icon="attach" color="textSecondary" size={16} />
+            </View>
+          )}
+        </Row>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      </Column>
+      <Column align="flex-end" gap="xxs" style={styles.figures}>
+        <Amount
+          amountMinor={signedAmountMinor}
+          currency={currency}
+          signDisplay="always"
+          color={isIncome ? 'success' : 'text'}
+          maxWidthRatio={0.36}
+        />
+        {caption && (
+          <Text variant="small" color="textSecondary" align="right">
+            {caption}
+          </Text>
+        )}
+        {isUpcoming && (
+          <Badge label={t('transactions.upcoming')} color="accent" icon="calendar-outline" />
+        )}
+        <PendingBadge recordId={transaction.id} />
+      </Column>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+  figures: { maxWidth: '48%', marginLeft: -spacing.xs },
+});
