@@ -33,7 +33,13 @@ const entrySchema = z.object({
   /** The attempts on which the server failed although it answered other requests. */
   failures: z.object({ count: z.int(), firstFailedAt: z.number() }).optional(),
   /** Set once the server has refused the write. It is then kept, but no longer sent or applied. */
-  rejection: z.object({ code: z.string() }).optional(),
+  rejection: z
+    .object({
+      code: z.string(),
+      /** For a write that a restore lost: the cursor that the restored server did not know. */
+      cursor: z.string().optional(),
+    })
+    .optional(),
 });
 
 export type OutboxEntry = z.infer<typeof entrySchema>;
@@ -48,6 +54,8 @@ export class Outbox {
   unreadableEntries: ReadonlyMap<string, string> = new Map();
   private firstSequence = 1;
   private lastSequence = 0;
+  /** The keys of a failed insertion, which may have been stored in part. */
+  private orphanedKeys: string[] = [];
   // A later entry must not be stored, and then sent, before an earlier one.
   private readonly changes = new TaskQueue();
 
@@ -79,7 +87,7 @@ export class Outbox {
     return this.changes.run(async () => {
       const requestIds = this.listQueuedEntries().map((queued) => queued.clientRequestId);
       if (requestIds.includes(entry.clientRequestId)) return;
-      await this.store([{ ...entry, sequence: ++this.lastSequence }]);
+      await this.insert([{ ...entry, sequence: ++this.lastSequence }]);
     });
   }
 
@@ -87,17 +95,20 @@ export class Outbox {
   prepend(entries: readonly NewEntry[]): Promise<void> {
     return this.changes.run(() => {
       this.firstSequence -= entries.length;
-      return this.store(
+      return this.insert(
         entries.map((entry, index) => ({ ...entry, sequence: this.firstSequence + index })),
       );
     });
   }
 
-  /** Replaces entries by sequence number. An entry that was removed meanwhile stays removed. */
-  replace(entries: readonly OutboxEntry[]): Promise<void> {
+  /** Applies `change` to the current version of each entry. A removed entry stays removed. */
+  update(
+    entries: readonly OutboxEntry[],
+    change: (entry: OutboxEntry) => OutboxEntry,
+  ): Promise<void> {
     return this.changes.run(() => {
-      const sequences = collectSequences(this.entries);
-      return this.store(entries.filter(({ sequence }) => sequences.has(sequence)));
+      const sequences = collectSequences(entries);
+      return this.store(this.entries.filter(({ sequence }) => sequences.has(sequence)).map(change));
     });
   }
 
@@ -112,6 +123,13 @@ export class Outbox {
   async removeUnreadableEntries(): Promise<void> {
     await this.scope.remove(...this.unreadableEntries.keys());
     this.unreadableEntries = new Map();
+  }
+
+  private async insert(entries: readonly OutboxEntry[]): Promise<void> {
+    await this.scope.remove(...this.orphanedKeys);
+    this.orphanedKeys = entries.map(({ sequence }) => String(sequence));
+    await this.store(entries);
+    this.orphanedKeys = [];
   }
 
   private async store(entries: readonly OutboxEntry[]): Promise<void> {

@@ -69,10 +69,9 @@ export class Downloader {
     await outbox.remove(
       outbox.entries.filter((entry) => (entry.resetCount ?? resetCount) < resetCount),
     );
-    await outbox.replace(
-      outbox.entries
-        .filter((entry) => entry.resetCount === null || entry.resetCount > resetCount)
-        .map((entry) => ({ ...entry, resetCount })),
+    await outbox.update(
+      outbox.entries.filter((entry) => entry.resetCount === null || entry.resetCount > resetCount),
+      (entry) => ({ ...entry, resetCount }),
     );
   }
 
@@ -106,14 +105,9 @@ export class Downloader {
     if (lostWrites.length === 0) return;
 
     // An interrupted attempt has stored some of the same writes.
-    const lostTexts = new Set(lostWrites.map(({ write }) => JSON.stringify(write)));
-    await outbox.remove(
-      outbox.entries.filter(
-        (entry) => entry.rejection && lostTexts.has(JSON.stringify(entry.write)),
-      ),
-    );
+    await outbox.remove(outbox.entries.filter(({ rejection }) => rejection?.cursor === cursor));
     const error = new ApiError(null, 'server_restored', `${lostWrites.length} writes were lost`);
-    const rejection = { code: error.code };
+    const rejection = { code: error.code, cursor };
     await outbox.prepend(
       lostWrites.map((lost) => ({ ...lost, clientRequestId: generateId(), resetCount, rejection })),
     );

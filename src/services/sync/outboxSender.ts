@@ -59,9 +59,8 @@ export class OutboxSender {
     const isPermanent =
       count + 1 >= MAX_FAILURE_COUNT && Date.now() - firstFailedAt >= MAX_FAILURE_DURATION_MS;
     if (isPermanent) return this.rejectEntry(entry, error);
-    await this.options.outbox.replace([
-      { ...entry, failures: { count: count + 1, firstFailedAt } },
-    ]);
+    const failures = { count: count + 1, firstFailedAt };
+    await this.options.outbox.update([entry], (current) => ({ ...current, failures }));
   }
 
   private async handleRefusal(entry: OutboxEntry, error: ApiError): Promise<void> {
@@ -88,15 +87,21 @@ export class OutboxSender {
         sequence > entry.sequence && write.action !== 'saveProfile' && write.id === creation.id,
     );
     if (next?.write.action === 'update') {
-      const write = { ...creation, fields: { ...creation.fields, ...next.write.fields } };
-      await this.options.outbox.replace([{ ...next, queuedAt, write: write as RecordWrite }]);
+      const write = {
+        ...creation,
+        fields: { ...creation.fields, ...next.write.fields },
+      } as RecordWrite;
+      await this.options.outbox.update([next], (current) => ({ ...current, queuedAt, write }));
     }
     if (next) await this.options.outbox.remove([entry]);
     return next !== undefined;
   }
 
-  private async rejectEntry({ failures, ...entry }: OutboxEntry, error: ApiError): Promise<void> {
-    await this.options.outbox.replace([{ ...entry, rejection: { code: error.code } }]);
+  private async rejectEntry(entry: OutboxEntry, error: ApiError): Promise<void> {
+    await this.options.outbox.update([entry], ({ failures, ...current }) => ({
+      ...current,
+      rejection: { code: error.code },
+    }));
     this.options.onRejected(error);
   }
 

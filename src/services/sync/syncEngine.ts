@@ -104,12 +104,10 @@ export class SyncEngine {
   /** Queues rejected entries again, in their original order and with new request ids. */
   async retryRejectedWrites(sequences: readonly number[]): Promise<void> {
     const { outbox, generateId } = this.options;
-    await outbox.replace(
-      this.findRejectedEntries(sequences).map(({ rejection, ...entry }) => ({
-        ...entry,
-        clientRequestId: generateId(),
-      })),
-    );
+    await outbox.update(this.findRejectedEntries(sequences), ({ rejection, ...entry }) => ({
+      ...entry,
+      clientRequestId: rejection ? generateId() : entry.clientRequestId,
+    }));
     this.publishState();
     void this.sync();
   }
