@@ -3,7 +3,13 @@ const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const NODE_GLOBALS = { __dirname: 'readonly' };
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**', 'e2e/**', 'playwright.config.ts'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'src/testing/**',
+  'e2e/**',
+  'integration/**',
+  'playwright.config.ts',
+];
 
 // A layer may import only the layers after it.
 const LAYERS = [
