@@ -117,6 +117,8 @@ function buildColumn(ledger: Ledger, currency: string): CurrencyColumn {
 
 /** Returns the value at the end of each of `dates`, which ascend, in one pass over the months. */
 function listPoints(ledger: Ledger, history: RateHistory | null, dates: string[]): NetWorthPoint[] {
+  const sumChanges = (month: string, date: string): ReadonlyMap<string, number> =>
+    getChangeCalculator(getMonthTransactions(ledger, month), ledger.accounts)(date);
   const remainingMonths = [...listMonths(ledger.transactionsByMonth)];
   const closedTotals = new Map(listCurrencies(getCurrencies(ledger)).map((code) => [code, 0]));
   for (const account of ledger.accounts.values()) {
@@ -126,10 +128,10 @@ function listPoints(ledger: Ledger, history: RateHistory | null, dates: string[]
   return dates.map((date) => {
     const month = getMonth(date);
     while ((remainingMonths.at(-1) ?? month) < month) {
-      addChanges(closedTotals, ledger, getMonthTransactions(ledger, remainingMonths.pop()!));
+      addTotals(closedTotals, sumChanges(remainingMonths.pop()!, date));
     }
     const totalsByCurrency = new Map(closedTotals);
-    addChanges(totalsByCurrency, ledger, dropAfter(getMonthTransactions(ledger, month), date));
+    addTotals(totalsByCurrency, sumChanges(month, date));
     for (const status of listLoanStatuses(ledger)) {
       addAmount(totalsByCurrency, status.loan.currency, -getLoanBalanceOn(status, date));
     }
@@ -141,22 +143,40 @@ function listPoints(ledger: Ledger, history: RateHistory | null, dates: string[]
   });
 }
 
-function addChanges(
-  totalsByCurrency: Map<string, number>,
-  ledger: Ledger,
-  transactions: readonly Transaction[],
-): void {
-  sumBalanceChanges(transactions).forEach((changeMinor, accountId) => {
-    const account = ledger.accounts.get(accountId);
-    if (account) addAmount(totalsByCurrency, account.currency, changeMinor);
-  });
+function addTotals(totals: Map<string, number>, changes: ReadonlyMap<string, number>): void {
+  changes.forEach((changeMinor, currency) => addAmount(totals, currency, changeMinor));
 }
 
-/** Returns `transactions` itself if none is after `date`, which keeps its memoized sums valid. */
-function dropAfter(transactions: readonly Transaction[], date: string): readonly Transaction[] {
-  const index = transactions.findIndex((transaction) => transaction.date <= date);
-  if (index === 0) return transactions;
-  return index < 0 ? [] : transactions.slice(index);
+/**
+ * Returns a function that sums, by currency, the changes of one month up to a date. It keeps its
+ * results, so after a save the chart recomputes only the points in the changed month.
+ */
+const getChangeCalculator = memoizeByReference(
+  (transactions: readonly Transaction[], accounts: Ledger['accounts']) => {
+    const results = new Map<number, ReadonlyMap<string, number>>();
+    return (date: string): ReadonlyMap<string, number> => {
+      const index = transactions.findIndex((transaction) => transaction.date <= date);
+      if (index < 0) return new Map();
+      // The whole month keeps its identity, because its sums are memoized for the balances.
+      const changes =
+        results.get(index) ??
+        sumCurrencyChanges(index === 0 ? transactions : transactions.slice(index), accounts);
+      results.set(index, changes);
+      return changes;
+    };
+  },
+);
+
+function sumCurrencyChanges(
+  transactions: readonly Transaction[],
+  accounts: Ledger['accounts'],
+): ReadonlyMap<string, number> {
+  const changes = new Map<string, number>();
+  sumBalanceChanges(transactions).forEach((changeMinor, accountId) => {
+    const account = accounts.get(accountId);
+    if (account) addAmount(changes, account.currency, changeMinor);
+  });
+  return changes;
 }
 
 function valueTotals(
