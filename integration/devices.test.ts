@@ -53,7 +53,7 @@ test('a device that is signed out elsewhere clears its cache at once', async () 
   await waitUntil(() => tablet.sessionEndCodes.length > 0);
   expect(tablet.sessionEndCodes).toEqual(['unauthorized']);
   expect(tablet.listKeys(phone.session.credentials.uid)).toEqual([]);
-  expect(tablet.secureValues.size).toBe(0);
+  expect(await tablet.readCredentials()).toBeUndefined();
 });
 
 test('deleting all data clears the outbox and drafts of an offline device at its next sync', async () => {
@@ -138,7 +138,7 @@ async function saveAccount(app: HeadlessApp, name: string) {
 async function connectLiveUpdates(app: HeadlessApp) {
   await new Promise((resolve) => {
     app.session.live.subscribe('connect', resolve);
-    app.foreground.set(true);
+    app.device.foreground.emit(true);
   });
   await app.sync();
 }

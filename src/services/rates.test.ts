@@ -63,7 +63,7 @@ test('offline without a cache, there is no rate until the connection returns', a
   expect(selectLatestRate(app.state)).toBeNull();
   serveRate(api, '90');
 
-  app.network.set(true);
+  app.device.network.emit(true);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(selectLatestRate(app.state).rate).toBe('90');
@@ -75,7 +75,7 @@ test('rates that cannot be stored are still shown', async () => {
   serveRate(api, '90');
   app.storage.failAfter(0);
 
-  app.network.set(true);
+  app.device.network.emit(true);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(selectLatestRate(app.state).rate).toBe('90');

@@ -82,7 +82,7 @@ describe('a 401', () => {
 
     expect(app.session).toBeNull();
     expect(app.listKeys('owner')).toEqual(expectedKeys);
-    expect(app.secureValues.size).toBe(0);
+    expect(await app.readCredentials()).toBeUndefined();
     expect(app.sessionEndCodes).toEqual([code]);
   });
 
@@ -137,7 +137,7 @@ describe('a 401', () => {
 
     await receiveUnauthorized(api, app);
 
-    expect(app.secureValues.size).toBe(0);
+    expect(await app.readCredentials()).toBeUndefined();
     expect(app.sessionEndCodes).toEqual(['unauthorized']);
   });
 
@@ -145,7 +145,7 @@ describe('a 401', () => {
     runWithEachFailure(async (writeCount) => {
       const { api, app } = await startWithData();
       jest.spyOn(console, 'error').mockImplementation();
-      const removeToken = jest.spyOn(app.secureValues, 'delete').mockReturnValue(false);
+      const removeToken = jest.spyOn(app.device.secureStorage, 'removeItem').mockResolvedValue();
       app.storage.failAfter(writeCount);
       await receiveUnauthorized(api, app, 'account_deleted');
       const { hasFailed } = app.storage;
@@ -166,7 +166,7 @@ describe('signing out', () => {
     await app.controller.signOut();
 
     expect([...app.storage.values.keys()]).toEqual(['device/formatVersion']);
-    expect(app.secureValues.size).toBe(0);
+    expect(await app.readCredentials()).toBeUndefined();
     expect(api.lines.at(-1)).toBe('DELETE /sessions/current');
   });
 

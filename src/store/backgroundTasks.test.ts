@@ -32,7 +32,7 @@ describe('today', () => {
     const { app } = await startStubbedApp();
     jest.setSystemTime(new Date(2027, 1, 3, 9));
 
-    app.foreground.set(true);
+    app.device.foreground.emit(true);
 
     expect(app.state.today).toBe('2027-02-03');
   });
@@ -41,7 +41,7 @@ describe('today', () => {
 test('losing the network shows the app as offline', async () => {
   const { app } = await startStubbedApp();
 
-  app.network.set(false);
+  app.device.network.emit(false);
 
   expect(selectIsOffline(app.state)).toBe(true);
 });
@@ -49,7 +49,7 @@ test('losing the network shows the app as offline', async () => {
 test.each(['foreground', 'network'])('regaining the %s starts a download', async (source) => {
   const { api, app } = await startStubbedApp();
 
-  app[source].set(true);
+  app.device[source].emit(true);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(api.lines).toEqual(['GET /sync']);
@@ -58,7 +58,7 @@ test.each(['foreground', 'network'])('regaining the %s starts a download', async
 describe('live updates', () => {
   async function startInForeground() {
     const { api, app } = await startStubbedApp();
-    app.foreground.set(true);
+    app.device.foreground.emit(true);
     await app.sync();
     api.requests = [];
     return { api, app, socket: io.mock.results.at(-1).value };
@@ -75,13 +75,13 @@ describe('live updates', () => {
   });
 
   test.each([
-    ['in the background', (app) => app.foreground.set(false)],
+    ['in the background', (app) => app.device.foreground.emit(false)],
     ['on signing out', (app) => app.controller.signOut()],
   ])('disconnect %s, and stay so when the network returns', async (_name, leaveApp) => {
     const { app, socket } = await startInForeground();
 
     await leaveApp(app);
-    app.network.set(true);
+    app.device.network.emit(true);
 
     expect(socket.active).toBe(false);
   });

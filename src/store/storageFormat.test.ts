@@ -16,7 +16,10 @@ beforeEach(async () => {
   for (const [key, value] of Object.entries(fixture.storage)) {
     app.storage.values.set(key, JSON.stringify(value));
   }
-  app.secureValues.set('credentials', JSON.stringify(fixture.secureStorage.credentials));
+  await app.device.secureStorage.setItem(
+    'credentials',
+    JSON.stringify(fixture.secureStorage.credentials),
+  );
   await app.controller.start();
   await app.sync();
 });

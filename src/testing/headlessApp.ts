@@ -1,35 +1,29 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeDevice, createStatusSource } from './fakeDevice';
 import { FaultyStorage } from './faultyStorage';
 import type { Write } from '../domain/writes';
-import type { Credentials } from '../services/auth';
+import { readCredentials, type Credentials } from '../services/auth';
 import { AppController } from '../store/appController';
 import { selectCompleteLedger } from '../store/selectors';
 
-/** Reports its value to each new listener, and then on each change. */
-class ManualStatus {
-  private readonly listeners = new Set<(isOn: boolean) => void>();
-
-  constructor(private isOn: boolean) {}
-
-  set(isOn: boolean) {
-    this.isOn = isOn;
-    this.listeners.forEach((listener) => listener(isOn));
-  }
-
-  subscribe(listener: (isOn: boolean) => void) {
-    this.listeners.add(listener);
-    listener(this.isOn);
-    return () => this.listeners.delete(listener);
-  }
+/** Also reports the background state to each new listener, so that the app opens no socket. */
+function createForegroundSource() {
+  const source = createStatusSource();
+  const subscribe = (listener: (isOn: boolean) => void) => {
+    listener(false);
+    return source.subscribe(listener);
+  };
+  return { ...source, subscribe };
 }
 
-/** The app without its screens. It starts in the background, so it opens no socket. */
+/** The app without its screens. It starts in the background. */
 export class HeadlessApp {
   readonly storage = new FaultyStorage();
-  readonly secureValues = new Map<string, string>();
-  readonly foreground = new ManualStatus(false);
-  readonly network = new ManualStatus(true);
+  readonly device = createFakeDevice({
+    storage: this.storage,
+    foreground: createForegroundSource(),
+  });
   readonly rejectionCodes: string[] = [];
   readonly sessionEndCodes: string[] = [];
   controller: AppController;
@@ -77,6 +71,10 @@ export class HeadlessApp {
     this.controller.closeSession();
   }
 
+  readCredentials() {
+    return readCredentials(this.device.secureStorage);
+  }
+
   listKeys(uid: string) {
     const prefix = `user/${uid}/`;
     const keys = [...this.storage.values.keys()].filter((key) => key.startsWith(prefix));
@@ -84,21 +82,9 @@ export class HeadlessApp {
   }
 
   private createController() {
-    const { storage, secureValues, foreground, network } = this;
     return new AppController({
       apiUrl: this.apiUrl,
-      device: {
-        storage,
-        foreground,
-        network,
-        secureStorage: {
-          getItem: async (key) => secureValues.get(key) ?? null,
-          setItem: async (key, value) => void secureValues.set(key, value),
-          removeItem: async (key) => void secureValues.delete(key),
-        },
-        applyAppearance: () => undefined,
-        generateId: randomUUID,
-      },
+      device: this.device,
       onWriteRejected: ({ code }) => this.rejectionCodes.push(code),
       onSessionEnded: ({ code }) => this.sessionEndCodes.push(code),
     });
