@@ -40,3 +40,23 @@ export function findTopLevelCategory(
   const category = findCategory(categories, categoryId);
   return category && (findCategory(categories, category.parentId) ?? category);
 }
+
+/** A category in use keeps its kind. Pass the complete ledger, since private records count. */
+export function isCategoryInUse(ledger: Ledger, id: string): boolean {
+  const usesCategory = ({ categoryId }: { categoryId: string | null }): boolean =>
+    categoryId === id;
+  return (
+    countCategoryChildren(ledger, id) > 0 ||
+    countCategoryBudgets(ledger, id) > 0 ||
+    [...ledger.recurringRules.values()].some(({ template }) => usesCategory(template)) ||
+    [...ledger.transactionsByMonth.values()].some((rows) => rows.some(usesCategory))
+  );
+}
+
+export function countCategoryChildren({ categories }: Ledger, id: string): number {
+  return listCategoryIdsWithChildren(categories, id).length - 1;
+}
+
+export function countCategoryBudgets({ budgets }: Ledger, id: string): number {
+  return [...budgets.values()].filter(({ categoryId }) => categoryId === id).length;
+}

@@ -51,6 +51,20 @@ export function findLastCategoryId(
   return rankPayees(ledger, type).find((entry) => entry.payee === payee)?.lastCategoryId ?? null;
 }
 
+/** Returns the payees that the server has stored, by name, with their transaction counts. */
+export const listStoredPayees = memoizeByReference(
+  (ledger: Ledger): Omit<PayeeSuggestion, 'lastCategoryId'>[] => {
+    const useCounts = new Map<string | null, number>();
+    for (const { payeeId } of [...ledger.transactionsByMonth.values()].flat()) {
+      useCounts.set(payeeId, (useCounts.get(payeeId) ?? 0) + 1);
+    }
+    return [...ledger.payees.values()]
+      .filter(({ id }) => !id.startsWith(PENDING_PAYEE_PREFIX))
+      .sort((left, right) => left.name.localeCompare(right.name))
+      .map((payee) => ({ payee, useCount: useCounts.get(payee.id) ?? 0 }));
+  },
+);
+
 const rankPayees = memoizeByReference(
   (ledger: Ledger, type: TransactionType): PayeeSuggestion[] => {
     const usages = new Map<string, PayeeUsage>();

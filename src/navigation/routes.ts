@@ -2,6 +2,13 @@ import type { ComponentType } from 'react';
 
 import type { ScreenProps, StackParams } from './types';
 import { AccountFormScreen } from '../screens/accounts/AccountFormScreen';
+import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
+import { CategoryFormScreen } from '../screens/categories/CategoryFormScreen';
+import { PayeeFormScreen } from '../screens/payees/PayeeFormScreen';
+import { PayeesScreen } from '../screens/payees/PayeesScreen';
+import { CurrenciesScreen } from '../screens/settings/CurrenciesScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 export type Routes = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
 
@@ -18,6 +25,11 @@ export const PAGE_ROUTES: Routes = {
   // Sharing
 
   // Settings
+  Settings: SettingsScreen,
+  Currencies: CurrenciesScreen,
+  Categories: CategoriesScreen,
+  Payees: PayeesScreen,
+  Privacy: PrivacyScreen,
 
   // Sync and security
 
@@ -36,4 +48,6 @@ export const SHEET_ROUTES: Routes = {
   // Sharing
 
   // Settings
+  CategoryForm: CategoryFormScreen,
+  PayeeForm: PayeeFormScreen,
 };

@@ -58,6 +58,10 @@ export type StackParams = {
 
   // Settings
   Settings: undefined;
+  Currencies: undefined;
+  Categories: undefined;
+  Payees: undefined;
+  Privacy: undefined;
   CategoryForm: RecordFormParams<'categories'> | undefined;
   PayeeForm: RecordFormParams<'payees'>;
 

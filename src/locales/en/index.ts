@@ -1,8 +1,12 @@
 import { accounts } from './accounts';
 import { auth } from './auth';
+import { categories } from './categories';
 import { common } from './common';
 import { errors } from './errors';
 import { home } from './home';
+import { payees } from './payees';
+import { privacy } from './privacy';
+import { settings } from './settings';
 import { setup } from './setup';
 import { sync } from './sync';
 import { transactions } from './transactions';
@@ -11,9 +15,13 @@ import { validation } from './validation';
 export const en = {
   accounts,
   auth,
+  categories,
   common,
   errors,
   home,
+  payees,
+  privacy,
+  settings,
   setup,
   sync,
   transactions,

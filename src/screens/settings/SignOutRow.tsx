@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '../../components/ListRow';
+import { useAppController, useSession } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useConfirm, type Confirmation } from '../../hooks/useConfirm';
+import { t } from '../../locales';
+
+const PLAIN_CONFIRMATION: Confirmation = {
+  title: t('settings.signOut.title'),
+  message: t('settings.signOut.message'),
+  confirmLabel: t('sync.signOut'),
+  isDestructive: false,
+};
+
+const DATA_LOSS_CONFIRMATION: Confirmation = {
+  title: t('settings.signOut.unsavedTitle'),
+  message: t('settings.signOut.unsavedMessage'),
+  confirmLabel: t('settings.signOut.anyway'),
+};
+
+export function SignOutRow(): ReactElement {
+  const controller = useAppController();
+  const { store } = useSession();
+  const confirm = useConfirm();
+  const signOut = useAsyncAction(async () => {
+    // Private entries count, because they would be lost too. The warning therefore gives no number.
+    const { outbox, acceptedRequestIds, unreadableEntries } = store.getState();
+    const losesEntries =
+      unreadableEntries.size > 0 ||
+      outbox.some(({ clientRequestId }) => !acceptedRequestIds.has(clientRequestId));
+    if (await confirm(losesEntries ? DATA_LOSS_CONFIRMATION : PLAIN_CONFIRMATION))
+      await controller.signOut();
+  });
+  return (
+    <ListRow
+      icon="log-out-outline"
+      title={t('sync.signOut')}
+      trailing={null}
+      disabled={signOut.isRunning}
+      onPress={signOut.run}
+    />
+  );
+}
