@@ -3,7 +3,7 @@ import { isIncomeOrSpending } from './balances';
 import { findTopLevelCategory } from './categories';
 import { getMonthTransactions, type Ledger } from './ledger';
 import { memoizeByReference } from './memoize';
-import { sumAmounts } from './money';
+import { negateAmount, sumAmounts } from './money';
 import { findRateOn, type RateHistory } from './rates';
 import type { Category, Transaction } from './records';
 import {
@@ -110,6 +110,14 @@ function subtractAmounts(left: ReportAmount, right: ReportAmount): ReportAmount 
     hostMinor: subtractKnownAmounts(left.hostMinor, right.hostMinor),
     homeMinor: subtractKnownAmounts(left.homeMinor, right.homeMinor),
     totals: subtractTotals(left.totals, right.totals),
+  };
+}
+
+export function negateReportAmount({ hostMinor, homeMinor, totals }: ReportAmount): ReportAmount {
+  return {
+    hostMinor: subtractKnownAmounts(0, hostMinor),
+    homeMinor: subtractKnownAmounts(0, homeMinor),
+    totals: totals.map((total) => ({ ...total, amountMinor: negateAmount(total.amountMinor) })),
   };
 }
 

@@ -1,4 +1,5 @@
-import { getMonthEndSeries, getNetWorth, getNetWorthSeries, NET_WORTH_RANGES } from './netWorth';
+import { CHART_RANGES } from './chartRanges';
+import { getMonthEndSeries, getNetWorth, getNetWorthSeries } from './netWorth';
 import {
   buildAccount,
   buildLedger,
@@ -83,7 +84,7 @@ describe('with a past and a future expense', () => {
     ),
   });
 
-  test.each(NET_WORTH_RANGES)('the %s series ends at the headline figure', (range) => {
+  test.each(CHART_RANGES)('the %s series ends at the headline figure', (range) => {
     expect(getNetWorthSeries(ledger, history, range, today).at(-1)).toMatchObject({
       date: today,
       hostMinor: 270_00,

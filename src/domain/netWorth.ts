@@ -1,10 +1,10 @@
 import { listAccounts, listCurrencies } from './accounts';
 import { addAmount, sumBalanceChanges } from './balances';
+import { getRangeStart, listSampleDates, type ChartRange } from './chartRanges';
 import {
   addDaysToDate,
   addMonthsToDate,
   addMonthsToMonth,
-  countDaysBetween,
   countMonthsBetween,
   getLastDayOfMonth,
   getMonth,
@@ -24,11 +24,6 @@ import {
   type DualAmount,
 } from './valuation';
 
-export const NET_WORTH_RANGES = ['1M', '3M', '6M', '1Y', 'All'] as const;
-export type NetWorthRange = (typeof NET_WORTH_RANGES)[number];
-
-const RANGE_MONTH_COUNTS = { '1M': 1, '3M': 3, '6M': 6, '1Y': 12 };
-const MAX_INTERVAL_COUNT = 53;
 /** A longer history is drawn from month-end values. */
 const MAX_SAMPLED_MONTH_COUNT = 24;
 
@@ -71,13 +66,10 @@ export const getNetWorthSeries = memoizeByReference(
   (
     ledger: Ledger,
     history: RateHistory | null,
-    range: NetWorthRange,
+    range: ChartRange,
     today: string,
   ): NetWorthPoint[] => {
-    const startDate =
-      range === 'All'
-        ? findHistoryStart(ledger, today)
-        : addMonthsToDate(today, -RANGE_MONTH_COUNTS[range]);
+    const startDate = getRangeStart(range, today, findHistoryStart(ledger, today));
     const monthCount = countMonthsBetween(startDate, today);
     const pastPoints =
       monthCount > MAX_SAMPLED_MONTH_COUNT
@@ -200,13 +192,4 @@ function findHistoryStart(ledger: Ledger, today: string): string {
   const monthAgo = addMonthsToDate(today, -1);
   const earliestDate = findEarliestDate(ledger);
   return earliestDate && earliestDate <= monthAgo ? addDaysToDate(earliestDate, -1) : monthAgo;
-}
-
-/** Returns evenly spaced dates from `startDate` up to, but not including, `endDate`. */
-function listSampleDates(startDate: string, endDate: string): string[] {
-  const dayCount = countDaysBetween(startDate, endDate);
-  const intervalCount = Math.min(dayCount, MAX_INTERVAL_COUNT);
-  return Array.from({ length: intervalCount }, (_, index) =>
-    addDaysToDate(startDate, Math.round((index * dayCount) / intervalCount)),
-  );
 }

@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { auth } from './auth';
 import { categories } from './categories';
+import { charts } from './charts';
 import { common } from './common';
 import { errors } from './errors';
 import { home } from './home';
@@ -16,6 +17,7 @@ export const en = {
   accounts,
   auth,
   categories,
+  charts,
   common,
   errors,
   home,

@@ -1,0 +1,162 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { CurveType, LineChart } from 'react-native-gifted-charts';
+
+import { findNearestIndex, normalizeValues } from './scale';
+import { useLayoutWidth } from './useLayoutWidth';
+import { toTint, type ColorName } from '../../theme/colors';
+import { useTheme } from '../../theme/theme';
+import { radius, spacing } from '../../theme/tokens';
+import { playHaptic } from '../../utils/feedback';
+
+/** LineChart draws this much above the `height` that it is given. */
+const TOP_PADDING = 9;
+/** Keeps some of the area under the lowest point. */
+const BOTTOM_PADDING = 16;
+const END_PADDING = 22;
+const MARKER_SIZE = 18;
+const DRAG_THRESHOLD = 8;
+
+interface AreaChartProps {
+  /** Evenly spaced in time, oldest first, and not empty. Memoize it: a new array redraws the line. */
+  values: readonly number[];
+  /** The text equivalent for screen readers. */
+  label: string;
+  color?: ColorName;
+  height?: number;
+  selectedIndex: number | null;
+  /** Receives the point under the finger during a drag, and null when it ends. */
+  onSelect: (index: number | null) => void;
+}
+
+/** Spans the screen, from inside a parent with the standard gutter. */
+export function AreaChart({
+  values,
+  label,
+  color = 'accent',
+  height = 84,
+  selectedIndex,
+  onSelect,
+}: AreaChartProps): ReactElement {
+  const lineColor = useTheme().colors[color];
+  const [width, onLayout] = useLayoutWidth();
+  const plotWidth = width - END_PADDING;
+  const plotHeight = height - TOP_PADDING;
+  const pointHeights = useMemo(
+    () =>
+      normalizeValues(values).map(
+        (fraction) => BOTTOM_PADDING + fraction * (plotHeight - BOTTOM_PADDING),
+      ),
+    [values, plotHeight],
+  );
+
+  const selectPointAt = ({ x }: { x: number }): void =>
+    onSelect(findNearestIndex(x, plotWidth, values.length));
+  // A vertical movement fails the gesture, which leaves it to the enclosing ScrollView.
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onStart((event) => {
+      playHaptic('tap');
+      selectPointAt(event);
+    })
+    .onUpdate(selectPointAt)
+    .onFinalize(() => onSelect(null));
+
+  const lastIndex = values.length - 1;
+  const markerIndex = Math.min(selectedIndex ?? lastIndex, lastIndex);
+  const left = markerIndex === lastIndex ? plotWidth : (markerIndex / lastIndex) * plotWidth;
+  const bottom = pointHeights[markerIndex];
+
+  return (
+    <GestureDetector gesture={drag} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        onLayout={onLayout}
+        style={[styles.chart, { height }]}
+      >
+        <View style={styles.drawing}>
+          <AreaLine
+            pointHeights={pointHeights}
+            width={plotWidth}
+            height={plotHeight}
+            color={lineColor}
+          />
+          {selectedIndex !== null && (
+            <View style={[styles.cursor, { left, backgroundColor: lineColor }]} />
+          )}
+          <View style={[styles.marker, { left, bottom, backgroundColor: toTint(lineColor) }]}>
+            <View style={[styles.dot, { backgroundColor: lineColor }]} />
+          </View>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+interface AreaLineProps {
+  pointHeights: number[];
+  width: number;
+  height: number;
+  color: string;
+}
+
+/** Memoized, so that a drag moves only the marker. */
+const AreaLine = memo(function AreaLine({ pointHeights, width, height, color }: AreaLineProps) {
+  // A single point is drawn as a flat line.
+  const data = useMemo(
+    () =>
+      (pointHeights.length === 1 ? [...pointHeights, ...pointHeights] : pointHeights).map(
+        (value) => ({ value }),
+      ),
+    [pointHeights],
+  );
+  return (
+    <LineChart
+      areaChart
+      curved
+      curveType={CurveType.QUADRATIC}
+      data={data}
+      width={width}
+      height={height}
+      maxValue={height}
+      spacing={width / (data.length - 1)}
+      initialSpacing={0}
+      endSpacing={0}
+      thickness={2.5}
+      color={color}
+      startFillColor={color}
+      endFillColor={color}
+      startOpacity={0.28}
+      endOpacity={0}
+      overflowBottom={0}
+      xAxisThickness={0}
+      yAxisThickness={0}
+      yAxisLabelWidth={0}
+      yAxisExtraHeight={0}
+      hideAxesAndRules
+      hideDataPoints
+      disableScroll
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  chart: { marginHorizontal: -spacing.lg, overflow: 'hidden' },
+  drawing: { flex: 1, minHeight: 0, pointerEvents: 'none' },
+  cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, opacity: 0.5 },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    margin: -MARKER_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  dot: { width: 10, height: 10, borderRadius: radius.round },
+});
