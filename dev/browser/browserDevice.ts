@@ -1,4 +1,5 @@
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserBiometrics } from './browserBiometrics';
 import { browserDialogs } from './browserDialogs';
 import { installPreviewStyles } from './previewStyles';
 import { createCommonAdapters } from '../../src/device/commonAdapters';
@@ -16,6 +17,8 @@ export function createBrowserDevice(apiUrl: string): Device {
       setItem: async (key, value) => localStorage.setItem(`secure/${key}`, value),
       removeItem: async (key) => localStorage.removeItem(`secure/${key}`),
     },
+    biometrics: browserBiometrics,
+    setPreviewCovered: async () => undefined,
     dialogs: browserDialogs,
     DatePicker: BrowserDatePicker,
     applyAppearance: (preference) => {

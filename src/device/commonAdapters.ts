@@ -4,19 +4,23 @@ import {
   addEventListener as addNetworkListener,
   configure as configureNetInfo,
 } from '@react-native-community/netinfo';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues, randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 
 import type { Device, StatusSource } from './types';
 
 export function createCommonAdapters(
   apiUrl: string,
-): Pick<Device, 'storage' | 'network' | 'foreground' | 'generateId'> {
+): Pick<Device, 'storage' | 'network' | 'foreground' | 'generateId' | 'cryptography'> {
   return {
     storage: AsyncStorage,
     network: createNetworkSource(apiUrl),
     foreground: foregroundSource,
     generateId: randomUUID,
+    cryptography: {
+      computeSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+      generateRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    },
   };
 }
 

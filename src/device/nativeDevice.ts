@@ -12,6 +12,7 @@ import { t } from '../locales';
 import { NativeDatePicker } from './NativeDatePicker';
 import { createCommonAdapters } from './commonAdapters';
 import { nativeDialogs } from './dialogs';
+import { nativeBiometrics, setPreviewCovered } from './privacyAdapters';
 import type { Device } from './types';
 
 // A backup restored on another phone must not carry the session with it.
@@ -27,6 +28,8 @@ export function createNativeDevice(apiUrl: string): Device {
       setItem: (key, value) => setItemAsync(key, value, KEYCHAIN_OPTIONS),
       removeItem: (key) => deleteItemAsync(key, KEYCHAIN_OPTIONS),
     },
+    biometrics: nativeBiometrics,
+    setPreviewCovered,
     dialogs: nativeDialogs,
     DatePicker: NativeDatePicker,
     applyAppearance: (preference) =>

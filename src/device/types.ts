@@ -41,6 +41,23 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
+export interface Cryptography {
+  /** Returns the digest of the UTF-8 bytes of `text`, in lowercase hexadecimal. */
+  computeSha256(text: string): Promise<string>;
+  generateRandomBytes(byteCount: number): Uint8Array;
+}
+
+export interface BiometricPrompt {
+  promptMessage: string;
+  cancelLabel: string;
+}
+
+export interface Biometrics {
+  /** Whether the device has a sensor with an enrolled face or finger. */
+  isAvailable(): Promise<boolean>;
+  authenticate(prompt: BiometricPrompt): Promise<boolean>;
+}
+
 export type AppearancePreference = 'system' | 'light' | 'dark';
 
 /** Everything that only a phone provides. The entry point passes an implementation to createApp. */
@@ -49,6 +66,10 @@ export interface Device {
   appName: string;
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
+  cryptography: Cryptography;
+  biometrics: Biometrics;
+  /** Hides the app's content in the app switcher. */
+  setPreviewCovered(isCovered: boolean): Promise<void>;
   /** Whether the device has a network connection. */
   network: StatusSource;
   /** Whether the app is in the foreground. */

@@ -14,6 +14,7 @@ import { useAsyncAction } from './useAsyncAction';
 import { useCloseScreen, useCloseWhen } from './useCloseScreen';
 import { useConfirm, type Confirmation } from './useConfirm';
 import { findDraftKey, useDraft } from './useDraft';
+import { useRecordActivity } from './useRecordActivity';
 import { useSubmitWrite } from './useSubmitWrite';
 import { useLedger, useUserState } from './useUserState';
 import { useDevice, useSession } from '../context/AppContext';
@@ -95,6 +96,7 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
     resolver: zodResolver(schema),
   });
   const values = useWatch({ control: form.control }) as Values;
+  useRecordActivity(values);
   const isPrivate = useUserState(
     (state) => options.isPrivate?.(values, selectCompleteLedger(state)) ?? false,
   );

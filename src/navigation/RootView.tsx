@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { MainNavigator, type NavigationRef } from './MainNavigator';
+import { ActivityBoundary } from '../components/ActivityBoundary';
 import { SessionContext, useAppState } from '../context/AppContext';
 import { useUserState } from '../hooks/useUserState';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -22,7 +23,9 @@ export function RootView({ navigationRef }: RootViewProps): ReactElement {
   if (!session) return <SignInScreen />;
   return (
     <SessionContext value={session}>
-      <SignedInView key={session.credentials.token} navigationRef={navigationRef} />
+      <ActivityBoundary>
+        <SignedInView key={session.credentials.token} navigationRef={navigationRef} />
+      </ActivityBoundary>
     </SessionContext>
   );
 }

@@ -6,6 +6,7 @@ import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { CategoryFormScreen } from '../screens/categories/CategoryFormScreen';
 import { PayeeFormScreen } from '../screens/payees/PayeeFormScreen';
 import { PayeesScreen } from '../screens/payees/PayeesScreen';
+import { PinPromptScreen } from '../screens/privateSpace/PinPromptScreen';
 import { CurrenciesScreen } from '../screens/settings/CurrenciesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -44,6 +45,7 @@ export const SHEET_ROUTES: Routes = {
   // Planning
 
   // Private space
+  PinPrompt: PinPromptScreen,
 
   // Sharing
 

@@ -15,6 +15,9 @@ export interface RecordFormParams<C extends Collection> {
   rejectedSequence?: number;
 }
 
+/** `verify` only checks the PIN. `change` also sets the first one. */
+export type PinPurpose = 'unlock' | 'verify' | 'change';
+
 export type TabParams = {
   Home: undefined;
   Accounts: undefined;
@@ -52,6 +55,7 @@ export type StackParams = {
 
   // Private space
   PrivateSpace: undefined;
+  PinPrompt: { purpose: PinPurpose; promptId: string };
 
   // Sharing
   SharedAccount: { ownerUid: string; accountId: string };

@@ -17,6 +17,7 @@ import {
   writeCredentials,
   type Credentials,
 } from '../services/auth';
+import { removeBiometricFlag } from '../services/privateSpace/biometricFlag';
 import { LiveUpdates } from '../services/sync/liveUpdates';
 
 const APPEARANCE_KEY = 'appearance';
@@ -118,6 +119,7 @@ export class AppController {
     const session: UserSession = await openUserSession({
       credentials,
       storage: this.device.storage,
+      device: this.device,
       api: createApiClient({
         baseUrl: this.options.apiUrl,
         token: credentials.token,
@@ -150,6 +152,7 @@ export class AppController {
         // The cache goes first and on its own, so that an interruption leaves no partial cache.
         await eraseRecordCache(scope.createChild(CACHE_SCOPE_NAME));
         await scope.clear((key) => keepsOutbox && key.startsWith(`${OUTBOX_SCOPE_NAME}/`));
+        await removeBiometricFlag(this.device.secureStorage, session.credentials.uid);
       } finally {
         // If the app dies earlier, the next start receives a 401 and erases the rest.
         await removeCredentials(this.device.secureStorage);

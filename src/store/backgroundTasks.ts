@@ -1,5 +1,6 @@
 import { differenceInMilliseconds, startOfTomorrow } from 'date-fns';
 
+import { lockOnBackground, lockOnPinChange } from './privateSpaceTasks';
 import { selectCompleteLedger, selectCurrencyPair } from './selectors';
 import type { UserSession } from './userSession';
 import type { UserState } from './userState';
@@ -15,6 +16,8 @@ const MIN_RATE_HISTORY_MONTHS = 12;
 export type BackgroundTask = (session: UserSession, device: Device) => Unsubscribe;
 
 const BACKGROUND_TASKS: BackgroundTask[] = [
+  lockOnBackground,
+  lockOnPinChange,
   trackNetwork,
   trackToday,
   keepRecordsCurrent,

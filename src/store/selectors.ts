@@ -48,6 +48,11 @@ export function selectProfile(state: UserState): Profile | null {
   return selectCompleteLedger(state).profile;
 }
 
+/** Null if no PIN is set. */
+export function selectPinHash(state: UserState): string | null {
+  return state.cache.profile?.pinHash ?? null;
+}
+
 /** The ids of records with a write that the server has not accepted yet. */
 export function selectPendingIds(state: UserState): ReadonlySet<string> {
   return collectPendingIds(state.outbox, state.acceptedRequestIds);

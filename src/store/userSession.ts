@@ -4,10 +4,17 @@ import type { UserState, UserStore } from './userState';
 import { Drafts } from '../database/drafts';
 import { Outbox, OUTBOX_SCOPE_NAME } from '../database/outbox';
 import { CACHE_SCOPE_NAME, RecordCache } from '../database/recordCache';
-import { createUserScope, type KeyValueStorage, type StorageScope } from '../database/storage';
+import {
+  createDeviceScope,
+  createUserScope,
+  type KeyValueStorage,
+  type StorageScope,
+} from '../database/storage';
 import { toDateString } from '../domain/dates';
 import type { ApiClient, ApiError } from '../services/api/client';
 import type { Credentials } from '../services/auth';
+import { PinAttempts } from '../services/privateSpace/pinAttempts';
+import { PrivateSpace, type PrivateSpaceOptions } from '../services/privateSpace/privateSpace';
 import { RateService } from '../services/rates';
 import type { LiveUpdates } from '../services/sync/liveUpdates';
 import { SyncEngine } from '../services/sync/syncEngine';
@@ -22,12 +29,14 @@ export interface UserSession {
   live: LiveUpdates;
   rates: RateService;
   drafts: Drafts;
+  privateSpace: PrivateSpace;
   close(): void;
 }
 
 export interface UserSessionOptions {
   credentials: Credentials;
   storage: KeyValueStorage;
+  device: PrivateSpaceOptions['device'];
   api: ApiClient;
   live: LiveUpdates;
   generateId: () => string;
@@ -38,6 +47,7 @@ export interface UserSessionOptions {
 export async function openUserSession({
   credentials,
   storage,
+  device,
   api,
   live,
   generateId,
@@ -66,6 +76,14 @@ export async function openUserSession({
     onReset: () => drafts.clear(),
   });
 
+  const privateSpace = new PrivateSpace({
+    uid: credentials.uid,
+    device,
+    attempts: await PinAttempts.open(createDeviceScope(storage), credentials.uid),
+    getProfile: () => cache.ledger.profile,
+    onChange: publishState,
+  });
+
   const store: UserStore = createStore<UserState>(() => ({
     ...sync.getState(),
     ...rates.getState(),
@@ -75,8 +93,9 @@ export async function openUserSession({
   }));
 
   const close = (): void => {
+    privateSpace.close();
     sync.close();
     scope.close();
   };
-  return { credentials, store, api, scope, sync, live, rates, drafts, close };
+  return { credentials, store, api, scope, sync, live, rates, drafts, privateSpace, close };
 }

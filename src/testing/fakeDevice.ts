@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { MemoryStorage } from './memoryStorage';
 import type { Device } from '../device/types';
@@ -25,6 +25,12 @@ export function createFakeDevice(overrides: Partial<Device> = {}) {
       setItem: async (key: string, value: string) => void secrets.set(key, value),
       removeItem: async (key: string) => void secrets.delete(key),
     },
+    cryptography: {
+      computeSha256: async (text: string) => createHash('sha256').update(text).digest('hex'),
+      generateRandomBytes: (byteCount: number) => randomBytes(byteCount),
+    },
+    biometrics: { isAvailable: async () => true, authenticate: async () => true },
+    setPreviewCovered: async () => undefined,
     network: createStatusSource(),
     foreground: createStatusSource(),
     dialogs: { choose: async () => null },

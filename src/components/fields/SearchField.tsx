@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
+import { useRecordActivity } from '../../hooks/useRecordActivity';
 import { t } from '../../locales';
 import { createStylesHook, useTheme } from '../../theme/theme';
 import { MAX_FONT_SCALE, radius, sizes, spacing, typography } from '../../theme/tokens';
@@ -16,6 +17,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const styles = useStyles();
+  useRecordActivity(value);
   const { colors } = useTheme();
   return (
     <Row style={styles.box}>

@@ -9,6 +9,7 @@ import {
 import { Pressable, TextInput, type TextInputProps } from 'react-native';
 
 import { FieldBox, FieldFrame, type FieldProps } from './FieldFrame';
+import { useRecordActivity } from '../../hooks/useRecordActivity';
 import { createStylesHook, useTheme } from '../../theme/theme';
 import { MAX_FONT_SCALE, typography } from '../../theme/tokens';
 
@@ -38,6 +39,7 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
+  useRecordActivity(inputProps.value);
   useImperativeHandle(ref, () => inputRef.current!, []);
 
   return (

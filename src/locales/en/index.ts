@@ -7,6 +7,7 @@ import { errors } from './errors';
 import { home } from './home';
 import { payees } from './payees';
 import { privacy } from './privacy';
+import { privateSpace } from './privateSpace';
 import { settings } from './settings';
 import { setup } from './setup';
 import { sync } from './sync';
@@ -24,6 +25,7 @@ export const en = {
   payees,
   privacy,
   settings,
+  privateSpace,
   setup,
   sync,
   transactions,
