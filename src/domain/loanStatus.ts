@@ -80,6 +80,12 @@ export function getLoanBalanceOn(status: LoanStatus, date: string): number {
   return lastPayment?.remainingMinor ?? status.openingBalanceMinor;
 }
 
+/** Returns the balance that the payment `transactionId` reduces, whether it is recorded or new. */
+export function getBalanceBeforePayment(status: LoanStatus, transactionId: string): number {
+  const payment = status.payments.find(({ transaction }) => transaction.id === transactionId);
+  return payment ? payment.remainingMinor + payment.principalMinor : status.remainingMinor;
+}
+
 /** Returns the past payments, followed by the installments that repay the real balance. */
 export const getLoanSchedule = memoizeByReference((status: LoanStatus): LoanSchedule => {
   const { loan, paidCount } = status;

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { ScreenProps, StackParams } from './types';
 import { AccountFormScreen } from '../screens/accounts/AccountFormScreen';
+import { TransactionFormScreen } from '../screens/transactionForm/TransactionFormScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { CategoryFormScreen } from '../screens/categories/CategoryFormScreen';
 import { PayeeFormScreen } from '../screens/payees/PayeeFormScreen';
@@ -41,6 +42,7 @@ export const PAGE_ROUTES: Routes = {
 export const SHEET_ROUTES: Routes = {
   // Accounts and transactions
   AccountForm: AccountFormScreen,
+  TransactionForm: TransactionFormScreen,
 
   // Planning
 

@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { categories } from './categories';
 import { charts } from './charts';
 import { common } from './common';
+import { entry } from './entry';
 import { errors } from './errors';
 import { home } from './home';
 import { payees } from './payees';
@@ -20,6 +21,7 @@ export const en = {
   categories,
   charts,
   common,
+  entry,
   errors,
   home,
   payees,

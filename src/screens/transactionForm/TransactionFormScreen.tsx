@@ -1,0 +1,139 @@
+import { useState, type ReactElement } from 'react';
+
+import { InterestField } from './InterestField';
+import { createTransactionSchema, toTransactionValues } from './transactionForm';
+import { IconButton } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { EntryFormFields } from '../../components/entry/EntryFormFields';
+import { usesPrivateAccount } from '../../components/entry/entryValues';
+import { useConfirmExchange } from '../../components/entry/useConfirmExchange';
+import { useEntryContext } from '../../components/entry/useEntryContext';
+import { DateField } from '../../components/fields/DateField';
+import { FormSheet } from '../../components/sheets/FormSheet';
+import { buildDefaultEntry, buildDuplicate } from '../../domain/entryDefaults';
+import { findLoanStatus } from '../../domain/loanStatus';
+import { EMPTY_TRANSACTION_FIELDS, findFields } from '../../domain/writes';
+import { useFormEditor } from '../../hooks/useFormEditor';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { useToday } from '../../hooks/useUserState';
+import { t, type TextKey } from '../../locales';
+import type { ScreenProps } from '../../navigation/types';
+
+export function TransactionFormScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'TransactionForm'>): ReactElement {
+  const today = useToday();
+  const baseContext = useEntryContext();
+  const { ledger, profile } = baseContext;
+  const [stored] = useState(() =>
+    params?.id === undefined ? undefined : findFields(ledger, 'transactions', params.id),
+  );
+  const [defaultFields] = useState(() => ({
+    ...EMPTY_TRANSACTION_FIELDS,
+    ...buildDefaultEntry(ledger, profile.hostCurrency),
+    date: today,
+  }));
+
+  const initial = { ...(stored ?? defaultFields), ...params?.preset };
+  const { type, isAdjustment, isPrepayment, loanId } = initial;
+  const loanStatus = loanId === null ? undefined : findLoanStatus(ledger, loanId);
+  const installmentLoanStatus = isPrepayment ? undefined : loanStatus;
+  const context = {
+    ...baseContext,
+    isTypeFixed: isAdjustment || loanId !== null,
+    fixedCurrency: loanId === null ? undefined : (loanStatus?.loan ?? initial).currency,
+  };
+  const confirmExchange = useConfirmExchange(context, stored);
+
+  const { form, values, recordId, isNew, remove, ...formActions } = useRecordForm({
+    collection: 'transactions',
+    params,
+    defaultFields,
+    toValues: toTransactionValues,
+    schema: createTransactionSchema(context, installmentLoanStatus),
+    isPrivate: (entry, completeLedger) =>
+      usesPrivateAccount(completeLedger, entry) || usesPrivateAccount(completeLedger, stored),
+    confirmSave: (fields) => confirmExchange(fields, fields.date),
+  });
+  const editor = useFormEditor(form);
+
+  const actions = stored && (
+    <>
+      {!isAdjustment && (
+        <IconButton
+          icon="copy-outline"
+          label={t('entry.duplicate')}
+          fill={null}
+          disabled={formActions.isBusy}
+          onPress={() =>
+            navigation.replace('TransactionForm', { preset: buildDuplicate(stored, today) })
+          }
+        />
+      )}
+      <IconButton
+        icon="trash-outline"
+        label={t('common.delete')}
+        color="danger"
+        fill={null}
+        disabled={formActions.isBusy}
+        onPress={() =>
+          remove({
+            title: t('entry.deleteTitle'),
+            message: t('entry.deleteMessage'),
+            confirmLabel: t('common.delete'),
+          })
+        }
+      />
+    </>
+  );
+  return (
+    <FormSheet
+      title={t(getTitleKey({ isNew, isAdjustment, isLoanPayment: loanStatus !== undefined }))}
+      formActions={formActions}
+      actions={actions}
+    >
+      {(loanStatus ?? isAdjustment) && (
+        <Text variant="label" color="textSecondary" align="center">
+          {loanStatus?.loan.name ??
+            t(`entry.adjustmentHints.${type === 'income' ? 'income' : 'expense'}`)}
+        </Text>
+      )}
+      <EntryFormFields
+        values={values}
+        editor={editor}
+        context={context}
+        rateDate={values.date}
+        isNew={isNew}
+        isAdjustment={isAdjustment}
+        dateField={
+          <DateField
+            label={t('entry.date')}
+            value={values.date}
+            onChange={(date) => editor.update({ date })}
+            error={editor.getError('date')}
+          />
+        }
+      >
+        {installmentLoanStatus && (
+          <InterestField
+            loanStatus={installmentLoanStatus}
+            transactionId={recordId}
+            values={values}
+            editor={editor}
+          />
+        )}
+      </EntryFormFields>
+    </FormSheet>
+  );
+}
+
+function getTitleKey({
+  isNew,
+  isAdjustment,
+  isLoanPayment,
+}: Record<'isNew' | 'isAdjustment' | 'isLoanPayment', boolean>): TextKey {
+  if (isAdjustment) return 'entry.adjustmentTitle';
+  if (isLoanPayment) return isNew ? 'entry.newPaymentTitle' : 'entry.editPaymentTitle';
+  return isNew ? 'entry.newTitle' : 'entry.editTitle';
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import {
+  entrySchema,
+  resolveEntry,
+  toEntryFields,
+  toEntryValues,
+  type EntryContext,
+  type EntryValues,
+} from '../../components/entry/entryValues';
+import type { LoanStatus } from '../../domain/loanStatus';
+import type { TransactionFields } from '../../domain/writes';
+import { t } from '../../locales';
+import { createAmountSchema, dateSchema } from '../../utils/fieldSchemas';
+import { toAmountInput } from '../../utils/format';
+
+export interface TransactionValues extends EntryValues {
+  date: string;
+  interest: string;
+}
+
+const transactionSchema = entrySchema
+  .extend({ date: dateSchema, interest: createAmountSchema({ allowsZero: true }).nullable() })
+  .refine(({ amount, interest }) => (interest ?? 0) <= amount, {
+    path: ['interest'],
+    error: t('entry.interestTooLarge'),
+  });
+
+/** `loanStatus` is the loan of an installment. Without it, the form has no interest field. */
+export function createTransactionSchema(
+  context: EntryContext,
+  loanStatus: LoanStatus | undefined,
+): z.ZodType<Partial<TransactionFields>, TransactionValues> {
+  return z
+    .custom<TransactionValues>()
+    .transform((values): z.input<typeof transactionSchema> => ({
+      ...resolveEntry(values, context, values.date),
+      date: values.date,
+      interest: loanStatus ? values.interest : null,
+    }))
+    .pipe(transactionSchema)
+    .transform(({ date, interest, ...entry }) => ({
+      ...toEntryFields(entry),
+      date,
+      ...(interest !== null && { interestMinor: interest }),
+    }));
+}
+
+export function toTransactionValues(fields: TransactionFields): TransactionValues {
+  return {
+    ...toEntryValues(fields),
+    date: fields.date,
+    interest: toAmountInput(fields.interestMinor),
+  };
+}
