@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { ScreenProps, StackParams } from './types';
 import { AccountFormScreen } from '../screens/accounts/AccountFormScreen';
+import { RecurringRuleFormScreen } from '../screens/recurring/RecurringRuleFormScreen';
+import { RecurringRulesScreen } from '../screens/recurring/RecurringRulesScreen';
 import { TransactionFormScreen } from '../screens/transactionForm/TransactionFormScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { CategoryFormScreen } from '../screens/categories/CategoryFormScreen';
@@ -19,6 +21,7 @@ export const PAGE_ROUTES: Routes = {
   // Accounts and transactions
 
   // Planning
+  RecurringRules: RecurringRulesScreen,
 
   // Reports
 
@@ -45,6 +48,7 @@ export const SHEET_ROUTES: Routes = {
   TransactionForm: TransactionFormScreen,
 
   // Planning
+  RecurringRuleForm: RecurringRuleFormScreen,
 
   // Private space
   PinPrompt: PinPromptScreen,

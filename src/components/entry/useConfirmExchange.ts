@@ -13,7 +13,7 @@ import { formatMoney } from '../../utils/format';
  */
 export function useConfirmExchange(
   { profile, rateHistory }: EntryContext,
-  stored: EntryFields | undefined,
+  stored: Pick<EntryFields, 'amountMinor' | 'toAmountMinor' | 'currency'> | undefined,
 ): (fields: EntryFields, rateDate: string) => Promise<boolean> {
   const confirm = useConfirm();
 

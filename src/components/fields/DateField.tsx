@@ -8,7 +8,9 @@ import { useToday } from '../../hooks/useUserState';
 import { formatRelativeDate } from '../../utils/format';
 
 interface DateFieldProps extends FieldProps {
-  value: string;
+  /** Null shows `placeholder`, for an optional date. */
+  value: string | null;
+  placeholder?: string;
   onChange: (date: string) => void;
 }
 
@@ -30,13 +32,13 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
       <SelectField
         icon="calendar-outline"
         {...fieldProps}
-        valueText={formatRelativeDate(value, today)}
+        valueText={value === null ? undefined : formatRelativeDate(value, today)}
         onPress={open}
       />
       {isOpen && (
         <DatePicker
           title={fieldProps.label}
-          date={value}
+          date={value ?? today}
           onSelect={select}
           onClose={() => setIsOpen(false)}
         />

@@ -10,6 +10,7 @@ import { payees } from './payees';
 import { privacy } from './privacy';
 import { privateSpace } from './privateSpace';
 import { settings } from './settings';
+import { recurring } from './recurring';
 import { setup } from './setup';
 import { sync } from './sync';
 import { transactions } from './transactions';
@@ -28,6 +29,7 @@ export const en = {
   privacy,
   settings,
   privateSpace,
+  recurring,
   setup,
   sync,
   transactions,

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/Screen';
 import { useLedger } from '../../hooks/useUserState';
 import { NoAccountsState } from '../accounts/NoAccountsState';
+import { DueRecurringItems } from '../recurring/DueRecurringItems';
 
 export function HomeScreen(): ReactElement {
   const hasAccounts = useLedger().accounts.size > 0;
@@ -17,6 +18,7 @@ export function HomeScreen(): ReactElement {
         <>
           <CurrencyColumns />
           <Shortcuts />
+          <DueRecurringItems />
           <Card>
             <MonthTotals />
           </Card>
