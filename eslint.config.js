@@ -74,7 +74,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react*', '@react*', 'expo*', 'axios', 'zustand*'] },
+        { patterns: ['react*', '@react*', 'expo', 'expo-*', '@expo/*', 'axios', 'zustand*'] },
       ],
     },
   },

@@ -13,6 +13,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ToastHost } from './components/ToastHost';
 import { AppContext, useAppState } from './context/AppContext';
+import { BillingContext } from './context/BillingContext';
 import { ThemeProvider } from './context/ThemeProvider';
 import type { Device } from './device/types';
 import { t } from './locales';
@@ -20,6 +21,7 @@ import type { NavigationRef } from './navigation/MainNavigator';
 import { RootView } from './navigation/RootView';
 import type { StackParams } from './navigation/types';
 import { CrashScreen } from './screens/system/CrashScreen';
+import type { Billing } from './services/billing';
 import { AppController } from './store/appController';
 import { FONT_FILES } from './theme/tokens';
 import { describeError, showErrorToast, showToast } from './utils/feedback';
@@ -27,6 +29,7 @@ import { describeError, showErrorToast, showToast } from './utils/feedback';
 export interface AppDependencies {
   apiUrl: string;
   device: Device;
+  billing?: Billing;
 }
 
 export interface AppInstance {
@@ -36,7 +39,7 @@ export interface AppInstance {
 }
 
 /** Builds the app on the given dependencies, and starts reading the stored data. */
-export function createApp({ apiUrl, device }: AppDependencies): AppInstance {
+export function createApp({ apiUrl, device, billing }: AppDependencies): AppInstance {
   const navigationRef = createNavigationContainerRef<StackParams>();
   const controller = new AppController({
     apiUrl,
@@ -55,7 +58,9 @@ export function createApp({ apiUrl, device }: AppDependencies): AppInstance {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ThemeProvider>
-                <AppContent navigationRef={navigationRef} />
+                <BillingContext value={billing ?? null}>
+                  <AppContent navigationRef={navigationRef} />
+                </BillingContext>
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -1,6 +1,7 @@
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserBiometrics } from './browserBiometrics';
 import { browserDialogs } from './browserDialogs';
+import { browserFileSharing } from './browserFileSharing';
 import { installPreviewStyles } from './previewStyles';
 import { createCommonAdapters } from '../../src/device/commonAdapters';
 import type { Device } from '../../src/device/types';
@@ -20,6 +21,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     biometrics: browserBiometrics,
     setPreviewCovered: async () => undefined,
     dialogs: browserDialogs,
+    fileSharing: browserFileSharing,
     DatePicker: BrowserDatePicker,
     applyAppearance: (preference) => {
       document.documentElement.style.colorScheme =

@@ -1,5 +1,6 @@
 // Drives the app as a user does: by roles and visible labels.
 import { test as baseTest, expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 import { API_PORT } from './addresses';
 import { ApiUser } from './api';
@@ -92,6 +93,12 @@ export class App {
   async save() {
     await this.tap('Save');
     await expect(this.getButton('Save')).toBeHidden();
+  }
+
+  /** Taps a button that shares a file, and returns the file's text. */
+  async download(name: string) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(name)]);
+    return readFile(await download.path(), 'utf8');
   }
 
   /** Cuts off the API only: on a phone the app's own files are always available. */

@@ -12,6 +12,7 @@ import { t } from '../locales';
 import { NativeDatePicker } from './NativeDatePicker';
 import { createCommonAdapters } from './commonAdapters';
 import { nativeDialogs } from './dialogs';
+import { nativeFileSharing } from './fileSharing';
 import { nativeBiometrics, setPreviewCovered } from './privacyAdapters';
 import type { Device } from './types';
 
@@ -31,6 +32,7 @@ export function createNativeDevice(apiUrl: string): Device {
     biometrics: nativeBiometrics,
     setPreviewCovered,
     dialogs: nativeDialogs,
+    fileSharing: nativeFileSharing,
     DatePicker: NativeDatePicker,
     applyAppearance: (preference) =>
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),

@@ -58,6 +58,17 @@ export interface Biometrics {
   authenticate(prompt: BiometricPrompt): Promise<boolean>;
 }
 
+export interface FileSharing {
+  /** Offers a text file in the system's share sheet. */
+  share(file: {
+    name: string;
+    mimeType: 'text/csv' | 'application/json';
+    text: string;
+  }): Promise<void>;
+  /** Removes the copies that `share` left on the device. */
+  removeSharedFiles(): void;
+}
+
 export type AppearancePreference = 'system' | 'light' | 'dark';
 
 /** Everything that only a phone provides. The entry point passes an implementation to createApp. */
@@ -75,6 +86,7 @@ export interface Device {
   /** Whether the app is in the foreground. */
   foreground: StatusSource;
   dialogs: Dialogs;
+  fileSharing: FileSharing;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   /** Makes native controls, such as the keyboard and alerts, follow the preference. */

@@ -35,6 +35,12 @@ export interface LoanStatus {
   nextInstallment: Installment | null;
 }
 
+export interface LoanGroup {
+  currency: string;
+  remainingMinor: number;
+  statuses: LoanStatus[];
+}
+
 export interface ScheduleRow extends Installment {
   /** A `prior` installment was paid before tracking began, and has the scheduled amounts. */
   state: 'prior' | 'paid' | 'prepayment' | 'next' | 'upcoming';
@@ -68,6 +74,15 @@ export const listLoanStatuses = memoizeByReference((ledger: Ledger): LoanStatus[
     .sort((left, right) => left.createdAt - right.createdAt)
     .map((loan) => getStatus(loan, ...payments.filter(({ loanId }) => loanId === loan.id)));
 });
+
+/** Returns a group for each of `currencies` that has a loan. */
+export function groupLoanStatuses(allStatuses: LoanStatus[], currencies: string[]): LoanGroup[] {
+  return currencies.flatMap((currency) => {
+    const statuses = allStatuses.filter(({ loan }) => loan.currency === currency);
+    const remainingMinor = sumAmounts(statuses, (status) => status.remainingMinor);
+    return statuses.length > 0 ? { currency, remainingMinor, statuses } : [];
+  });
+}
 
 export function findLoanStatus(ledger: Ledger, loanId: string): LoanStatus | undefined {
   return listLoanStatuses(ledger).find(({ loan }) => loan.id === loanId);

@@ -2,17 +2,25 @@ import type { ComponentType } from 'react';
 
 import type { ScreenProps, StackParams } from './types';
 import { AccountFormScreen } from '../screens/accounts/AccountFormScreen';
-import { RecurringRuleFormScreen } from '../screens/recurring/RecurringRuleFormScreen';
-import { RecurringRulesScreen } from '../screens/recurring/RecurringRulesScreen';
-import { TransactionFormScreen } from '../screens/transactionForm/TransactionFormScreen';
+import { BudgetFormScreen } from '../screens/budgets/BudgetFormScreen';
+import { BudgetsScreen } from '../screens/budgets/BudgetsScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { CategoryFormScreen } from '../screens/categories/CategoryFormScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { LoanDetailScreen } from '../screens/loans/LoanDetailScreen';
+import { LoanFormScreen } from '../screens/loans/LoanFormScreen';
+import { LoansScreen } from '../screens/loans/LoansScreen';
+import { PrepaymentFormScreen } from '../screens/loans/PrepaymentFormScreen';
 import { PayeeFormScreen } from '../screens/payees/PayeeFormScreen';
 import { PayeesScreen } from '../screens/payees/PayeesScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PinPromptScreen } from '../screens/privateSpace/PinPromptScreen';
+import { RecurringRuleFormScreen } from '../screens/recurring/RecurringRuleFormScreen';
+import { RecurringRulesScreen } from '../screens/recurring/RecurringRulesScreen';
 import { CurrenciesScreen } from '../screens/settings/CurrenciesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TransactionFormScreen } from '../screens/transactionForm/TransactionFormScreen';
 
 export type Routes = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
 
@@ -21,6 +29,9 @@ export const PAGE_ROUTES: Routes = {
   // Accounts and transactions
 
   // Planning
+  Budgets: BudgetsScreen,
+  Loans: LoansScreen,
+  LoanDetail: LoanDetailScreen,
   RecurringRules: RecurringRulesScreen,
 
   // Reports
@@ -39,6 +50,8 @@ export const PAGE_ROUTES: Routes = {
   // Sync and security
 
   // Tools
+  Export: ExportScreen,
+  Plan: PlanScreen,
 };
 
 /** Forms, presented as sheets. */
@@ -48,6 +61,9 @@ export const SHEET_ROUTES: Routes = {
   TransactionForm: TransactionFormScreen,
 
   // Planning
+  BudgetForm: BudgetFormScreen,
+  LoanForm: LoanFormScreen,
+  PrepaymentForm: PrepaymentFormScreen,
   RecurringRuleForm: RecurringRuleFormScreen,
 
   // Private space

@@ -41,10 +41,12 @@ export type StackParams = {
 
   // Planning
   Budgets: undefined;
-  BudgetForm: RecordFormParams<'budgets'> | undefined;
+  /** `month` is the month on screen, which a one-month budget applies to. */
+  BudgetForm: (RecordFormParams<'budgets'> & { month?: string }) | undefined;
   Loans: undefined;
   LoanDetail: { id: string };
   LoanForm: RecordFormParams<'loans'> | undefined;
+  PrepaymentForm: { loanId: string };
   RecurringRules: undefined;
   RecurringRuleForm: RecordFormParams<'recurringRules'> | undefined;
 

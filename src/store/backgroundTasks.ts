@@ -23,6 +23,7 @@ const BACKGROUND_TASKS: BackgroundTask[] = [
   keepRecordsCurrent,
   receiveLiveUpdates,
   keepRatesCurrent,
+  removeExportedFiles,
 ];
 
 export function startBackgroundTasks(session: UserSession, device: Device): Unsubscribe {
@@ -45,6 +46,12 @@ export function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe 
 
 function trackNetwork({ store }: UserSession, device: Device): Unsubscribe {
   return device.network.subscribe((isNetworkAvailable) => store.setState({ isNetworkAvailable }));
+}
+
+/** An export must not outlive the session, nor the run of the app that made it. */
+function removeExportedFiles(_session: UserSession, { fileSharing }: Device): Unsubscribe {
+  fileSharing.removeSharedFiles();
+  return () => fileSharing.removeSharedFiles();
 }
 
 function trackToday({ store }: UserSession, device: Device): Unsubscribe {

@@ -34,6 +34,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}) {
     network: createStatusSource(),
     foreground: createStatusSource(),
     dialogs: { choose: async () => null },
+    fileSharing: { share: async () => undefined, removeSharedFiles: () => undefined },
     DatePicker: () => null,
     applyAppearance: () => undefined,
     generateId: randomUUID,

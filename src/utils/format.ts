@@ -67,6 +67,11 @@ export function formatDate(
   return format(toLocalDate(date), DATE_PATTERNS[style] + (isCurrentYear ? '' : ' yyyy'));
 }
 
+/** For example `5 Jan 2027`. */
+export function formatFullDate(date: string): string {
+  return format(toLocalDate(date), `${DATE_PATTERNS.short} yyyy`);
+}
+
 /** Like formatDate, but names today, yesterday and tomorrow. */
 export function formatRelativeDate(
   date: string,

@@ -5,12 +5,9 @@ import { findRateOn } from '../../domain/rates';
 import { assessExchange } from '../../domain/transfers';
 import { useToday } from '../../hooks/useUserState';
 import { t } from '../../locales';
-import type { ColorName } from '../../theme/colors';
-import { createStylesHook } from '../../theme/theme';
-import { radius, spacing } from '../../theme/tokens';
 import { readAmountInput } from '../../utils/fieldSchemas';
 import { formatDate, formatDecimal, formatMoney, formatRate } from '../../utils/format';
-import { Column, Row } from '../Layout';
+import { FigurePanel, FigureRow } from '../FigurePanel';
 import { Text } from '../Text';
 
 /** The rate obtained, the reference rate and the cost of an entry that changes currency. */
@@ -20,7 +17,6 @@ export function ExchangePanel({
   context,
   rateDate,
 }: EntrySectionProps): ReactElement | null {
-  const styles = useStyles();
   const today = useToday();
   if (!toCurrency) return null;
 
@@ -35,11 +31,11 @@ export function ExchangePanel({
       : null;
 
   return (
-    <Column gap="sm" testID="exchange-panel" style={styles.panel}>
+    <FigurePanel testID="exchange-panel">
       {assessment && (
-        <PanelRow label={t('entry.obtainedRate')} value={formatRate(assessment.obtainedRate)} />
+        <FigureRow label={t('entry.obtainedRate')} value={formatRate(assessment.obtainedRate)} />
       )}
-      <PanelRow
+      <FigureRow
         label={
           rate
             ? t('entry.referenceRateOn', { date: formatDate(rate.rateDate, today) })
@@ -48,7 +44,7 @@ export function ExchangePanel({
         value={rate ? formatRate(rate) : t('common.rateUnavailable')}
       />
       {assessment?.costPct && assessment.costMinor !== null && (
-        <PanelRow
+        <FigureRow
           label={t(assessment.costMinor < 0 ? 'entry.estimatedGain' : 'entry.estimatedCost')}
           value={t('entry.costValue', {
             amount: formatMoney(Math.abs(assessment.costMinor), currency),
@@ -62,34 +58,6 @@ export function ExchangePanel({
           {t('entry.receivedHint')}
         </Text>
       )}
-    </Column>
+    </FigurePanel>
   );
 }
-
-interface PanelRowProps {
-  label: string;
-  value: string;
-  color?: ColorName;
-}
-
-function PanelRow({ label, value, color }: PanelRowProps): ReactElement {
-  return (
-    <Row accessible justify="space-between" gap="xxs" wrap>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-      <Text variant="section" color={color}>
-        {value}
-      </Text>
-    </Row>
-  );
-}
-
-const useStyles = createStylesHook((colors) => ({
-  panel: {
-    padding: spacing.md,
-    borderRadius: radius.field,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-}));

@@ -1,35 +1,42 @@
 import { accounts } from './accounts';
 import { auth } from './auth';
+import { budgets } from './budgets';
 import { categories } from './categories';
 import { charts } from './charts';
 import { common } from './common';
 import { entry } from './entry';
 import { errors } from './errors';
 import { home } from './home';
+import { loans } from './loans';
 import { payees } from './payees';
 import { privacy } from './privacy';
 import { privateSpace } from './privateSpace';
-import { settings } from './settings';
 import { recurring } from './recurring';
+import { settings } from './settings';
 import { setup } from './setup';
 import { sync } from './sync';
+import { exporting, plan } from './tools';
 import { transactions } from './transactions';
 import { validation } from './validation';
 
 export const en = {
   accounts,
   auth,
+  budgets,
   categories,
   charts,
   common,
   entry,
   errors,
+  exporting,
   home,
+  loans,
   payees,
+  plan,
   privacy,
-  settings,
   privateSpace,
   recurring,
+  settings,
   setup,
   sync,
   transactions,

@@ -8,6 +8,8 @@ import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/Screen';
 import { useLedger } from '../../hooks/useUserState';
 import { NoAccountsState } from '../accounts/NoAccountsState';
+import { BudgetBars } from '../budgets/BudgetBars';
+import { DueInstallments } from '../loans/DueInstallments';
 import { DueRecurringItems } from '../recurring/DueRecurringItems';
 
 export function HomeScreen(): ReactElement {
@@ -19,8 +21,10 @@ export function HomeScreen(): ReactElement {
           <CurrencyColumns />
           <Shortcuts />
           <DueRecurringItems />
+          <DueInstallments />
           <Card>
             <MonthTotals />
+            <BudgetBars />
           </Card>
         </>
       ) : (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 
 import { AppearanceSettings } from './AppearanceSettings';
 import { SignOutRow } from './SignOutRow';
@@ -6,6 +6,7 @@ import { ListGroup, ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSession } from '../../context/AppContext';
+import { BillingContext } from '../../context/BillingContext';
 import { listCurrencies } from '../../domain/accounts';
 import { useProfile } from '../../hooks/useUserState';
 import { t } from '../../locales';
@@ -14,6 +15,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { credentials } = useSession();
   const profile = useProfile();
+  const hasBilling = useContext(BillingContext) !== null;
   return (
     <ScrollScreen title={t('settings.title')}>
       <ListGroup>
@@ -22,6 +24,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           title={credentials.email}
           subtitle={t('settings.signedIn')}
         />
+        {hasBilling && (
+          <ListRow
+            icon="heart-outline"
+            title={t('plan.title')}
+            onPress={() => navigation.navigate('Plan')}
+          />
+        )}
       </ListGroup>
 
       <ListGroup title={t('settings.money')}>
@@ -47,6 +56,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <AppearanceSettings />
 
       <ListGroup title={t('settings.data')}>
+        <ListRow
+          icon="share-outline"
+          title={t('exporting.title')}
+          onPress={() => navigation.navigate('Export')}
+        />
         <ListRow
           icon="shield-checkmark-outline"
           title={t('privacy.title')}

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LoanSummary, NextPaymentCard } from './LoanSummary';
+import { ScheduleRowCard } from './ScheduleRowCard';
+import { Button, IconButton } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { Screen, SummaryPanel } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { findLoanStatus, getLoanSchedule } from '../../domain/loanStatus';
+import { useCloseWhen } from '../../hooks/useCloseScreen';
+import { useScrollProps } from '../../hooks/useScrollProps';
+import { useLedger } from '../../hooks/useUserState';
+import { t } from '../../locales';
+import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme/tokens';
+import { formatMoney } from '../../utils/format';
+
+/** Older payments are folded away, so that the next one is on the first screen. */
+const RECENT_PAYMENT_COUNT = 2;
+
+export function LoanDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'LoanDetail'>): ReactElement | null {
+  const status = findLoanStatus(useLedger(), route.params.id);
+  const scrollProps = useScrollProps();
+  const [showsAllRows, setShowsAllRows] = useState(false);
+  useCloseWhen(!status);
+  if (!status) return null;
+
+  const { loan } = status;
+  const { rows, totalInterestMinor } = getLoanSchedule(status);
+  const nextIndex = rows.findIndex((row) => row.state === 'next');
+  const foldedCount = showsAllRows ? 0 : Math.max(nextIndex - RECENT_PAYMENT_COUNT, 0);
+
+  const header = (
+    <>
+      <SummaryPanel>
+        <LoanSummary status={status} />
+      </SummaryPanel>
+      <Column gap="md" style={styles.header}>
+        <NextPaymentCard status={status} />
+        <SectionHeader title={t('loans.schedule')}>
+          <Text variant="caption" color="textSecondary" align="right" style={styles.totalInterest}>
+            {t('loans.totalInterest', { amount: formatMoney(totalInterestMinor, loan.currency) })}
+          </Text>
+        </SectionHeader>
+        {foldedCount > 0 && (
+          <Button
+            label={t('loans.showEarlier', { count: foldedCount })}
+            variant="plain"
+            isCompact
+            onPress={() => setShowsAllRows(true)}
+          />
+        )}
+      </Column>
+    </>
+  );
+  return (
+    <Screen
+      title={loan.name}
+      hasSummary
+      actions={
+        <IconButton
+          icon="create-outline"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('LoanForm', { id: loan.id })}
+        />
+      }
+    >
+      <FlashList
+        {...scrollProps}
+        data={rows.slice(foldedCount)}
+        keyExtractor={(row) => row.transactionId ?? String(row.installmentNumber)}
+        renderItem={({ item }) => <ScheduleRowCard row={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: spacing.lg, paddingBottom: 0 },
+  totalInterest: { flex: 1 },
+});

@@ -1,0 +1,141 @@
+import type { ReactElement } from 'react';
+
+import { EmiPreview } from './EmiPreview';
+import {
+  buildDefaultLoan,
+  createLoanSchema,
+  loanTermsSchema,
+  priorCountSchema,
+  toLoanValues,
+} from './loanForm';
+import { IconButton } from '../../components/Button';
+import { AccountField } from '../../components/fields/AccountField';
+import { AmountField } from '../../components/fields/AmountField';
+import { DateField } from '../../components/fields/DateField';
+import { FieldRow } from '../../components/fields/FieldRow';
+import { ProfileCurrencyControl } from '../../components/fields/ProfileCurrencyControl';
+import { SwitchField } from '../../components/fields/SwitchField';
+import { TextField } from '../../components/fields/TextField';
+import { FormSheet } from '../../components/sheets/FormSheet';
+import { findLoanStatus } from '../../domain/loanStatus';
+import { getScheduledBalance } from '../../domain/loans';
+import { useField } from '../../hooks/useField';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { useLedger, useProfile, useToday } from '../../hooks/useUserState';
+import { t } from '../../locales';
+import type { ScreenProps } from '../../navigation/types';
+import { toAmountInput } from '../../utils/format';
+
+export function LoanFormScreen({ route }: ScreenProps<'LoanForm'>): ReactElement {
+  const ledger = useLedger();
+  const today = useToday();
+  const { form, values, recordId, isNew, remove, ...formActions } = useRecordForm({
+    collection: 'loans',
+    params: route.params,
+    defaultFields: buildDefaultLoan(ledger, useProfile().hostCurrency, today),
+    toValues: toLoanValues,
+    schema: createLoanSchema(ledger),
+    isPrivate: ({ accountId }, completeLedger) =>
+      completeLedger.accounts.get(accountId)?.private ?? false,
+  });
+  const priorCountField = useField(form, 'priorInstallmentCount');
+  const balanceField = useField(form, 'openingBalanceMinor');
+
+  const { currency } = values;
+  const terms = loanTermsSchema.safeParse(values).data;
+  const priorCount = priorCountSchema.safeParse(values.priorInstallmentCount).data;
+  const suggestedBalance =
+    terms && priorCount !== undefined ? toAmountInput(getScheduledBalance(terms, priorCount)) : '';
+  const hasPayments = Boolean(findLoanStatus(ledger, recordId)?.payments.length);
+
+  const changeCurrency = (newCurrency: string): void => {
+    form.setValue('currency', newCurrency);
+    form.setValue('accountId', buildDefaultLoan(ledger, newCurrency, today).accountId);
+  };
+  const deleteLoan = (): void =>
+    remove({
+      title: t('loans.deleteTitle'),
+      message: t('loans.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
+
+  return (
+    <FormSheet
+      title={t(isNew ? 'loans.newTitle' : 'loans.editTitle')}
+      formActions={formActions}
+      actions={
+        !isNew && (
+          <IconButton
+            icon="trash-outline"
+            label={t('common.delete')}
+            color="danger"
+            fill={null}
+            disabled={formActions.isBusy}
+            onPress={deleteLoan}
+          />
+        )
+      }
+    >
+      {!hasPayments && <ProfileCurrencyControl value={currency} onChange={changeCurrency} />}
+      <EmiPreview terms={terms} currency={currency} />
+      <TextField
+        {...useField(form, 'name')}
+        label={t('loans.name')}
+        placeholder={t('loans.namePlaceholder')}
+        icon="create-outline"
+        autoFocus={isNew}
+      />
+      <AmountField
+        {...useField(form, 'principalMinor')}
+        label={t('loans.principal')}
+        icon="cash-outline"
+        currency={currency}
+      />
+      <FieldRow>
+        <TextField
+          {...useField(form, 'annualRatePct')}
+          label={t('loans.rateField')}
+          icon="trending-up-outline"
+          inputMode="decimal"
+        />
+        <TextField
+          {...useField(form, 'termMonths')}
+          label={t('loans.termField')}
+          icon="hourglass-outline"
+          inputMode="numeric"
+        />
+      </FieldRow>
+      <FieldRow>
+        <DateField {...useField(form, 'startDate')} label={t('loans.startDate')} />
+        <AccountField
+          {...useField(form, 'accountId')}
+          label={t('loans.paidFrom')}
+          currency={currency}
+        />
+      </FieldRow>
+      <SwitchField
+        {...useField(form, 'isPartPaid')}
+        label={t('loans.isPartPaid')}
+        hint={t('loans.isPartPaidHint')}
+      />
+      {values.isPartPaid && (
+        <>
+          <TextField
+            {...priorCountField}
+            label={t('loans.priorCount')}
+            icon="checkmark-done-outline"
+            inputMode="numeric"
+          />
+          <AmountField
+            {...balanceField}
+            value={balanceField.value ?? suggestedBalance}
+            label={t('loans.openingBalance')}
+            hint={t('loans.openingBalanceHint')}
+            icon="business-outline"
+            currency={currency}
+          />
+        </>
+      )}
+    </FormSheet>
+  );
+}
