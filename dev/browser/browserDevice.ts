@@ -2,7 +2,9 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserBiometrics } from './browserBiometrics';
 import { browserDialogs } from './browserDialogs';
 import { browserFileSharing } from './browserFileSharing';
+import { browserPasskeys } from './browserPasskeys';
 import { installPreviewStyles } from './previewStyles';
+import packageJson from '../../package.json';
 import { createCommonAdapters } from '../../src/device/commonAdapters';
 import type { Device } from '../../src/device/types';
 
@@ -13,6 +15,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     ...createCommonAdapters(apiUrl),
     deviceName: 'Browser',
     appName: 'Two Shores (preview)',
+    appVersion: packageJson.version,
     secureStorage: {
       getItem: async (key) => localStorage.getItem(`secure/${key}`),
       setItem: async (key, value) => localStorage.setItem(`secure/${key}`, value),
@@ -22,6 +25,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     setPreviewCovered: async () => undefined,
     dialogs: browserDialogs,
     fileSharing: browserFileSharing,
+    passkeys: browserPasskeys,
     DatePicker: BrowserDatePicker,
     applyAppearance: (preference) => {
       document.documentElement.style.colorScheme =

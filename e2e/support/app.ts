@@ -3,7 +3,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import { API_PORT } from './addresses';
-import { ApiUser } from './api';
+import { ApiUser, readEmailCode } from './api';
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 20 };
 
@@ -99,6 +99,19 @@ export class App {
   async download(name: string) {
     const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(name)]);
     return readFile(await download.path(), 'utf8');
+  }
+
+  async signInWithCode(email: string) {
+    await this.fill('E-mail', email);
+    await this.tap('Send me a code');
+    await this.getField('Code').waitFor();
+    await this.fill('Code', await readEmailCode(email));
+    await this.tap('Sign in');
+  }
+
+  /** Returns every key and value that the app has stored, as one text. */
+  readStorage() {
+    return this.page.evaluate(() => JSON.stringify(localStorage));
   }
 
   /** Cuts off the API only: on a phone the app's own files are always available. */

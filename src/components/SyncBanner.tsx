@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useUserState } from '../hooks/useUserState';
@@ -5,23 +6,61 @@ import { t } from '../locales';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { selectNotSavedCount, selectWaitingCount } from '../store/outboxSelectors';
 import { selectIsOffline } from '../store/selectors';
 import { toTint } from '../theme/colors';
 import { createStylesHook } from '../theme/theme';
-import { radius, spacing } from '../theme/tokens';
+import { radius, sizes, spacing } from '../theme/tokens';
+
+const FAILURE_ICONS = {
+  network: 'cloud-offline-outline',
+  server: 'server-outline',
+  storage: 'warning-outline',
+} as const;
 
 /** Says when entries are not reaching the server. Renders nothing while they are. */
-export function SyncBanner(): ReactElement | null {
+export function SyncBanner(): ReactElement {
+  return (
+    <>
+      <FailureBanner />
+      <NotSavedBanner />
+    </>
+  );
+}
+
+function FailureBanner(): ReactElement | null {
   const styles = useStyles();
-  const isOffline = useUserState(selectIsOffline);
-  if (!isOffline) return null;
+  const failure = useUserState((state) => (selectIsOffline(state) ? 'network' : state.syncFailure));
+  const count = useUserState((state) => (failure ? selectWaitingCount(state) : 0));
+  if (!failure) return null;
   return (
     <Row role="status" style={styles.banner}>
-      <Icon icon="cloud-offline-outline" color="warning" size={18} />
+      <Icon icon={FAILURE_ICONS[failure]} color="warning" size={18} />
       <Text variant="caption" style={styles.message}>
-        {t('sync.offline')}
+        {t(`sync.failures.${failure}`)}{' '}
+        {count > 0 ? t('sync.waiting', { count }) : t(`sync.advice.${failure}`)}
       </Text>
     </Row>
+  );
+}
+
+function NotSavedBanner(): ReactElement | null {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { name } = useRoute();
+  const count = useUserState(selectNotSavedCount);
+  if (count === 0 || name === 'RejectedWrites') return null;
+  return (
+    <Touchable onPress={() => navigation.navigate('RejectedWrites')}>
+      <Row style={[styles.banner, styles.notSaved]}>
+        <Icon icon="alert-circle-outline" color="danger" size={18} />
+        <Text variant="section" style={styles.message}>
+          {t('sync.notSavedCount', { count })}
+        </Text>
+        <Icon icon="chevron-forward" color="textSecondary" size={18} />
+      </Row>
+    </Touchable>
   );
 }
 
@@ -34,5 +73,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.field,
     backgroundColor: toTint(colors.warningBar),
   },
-  message: { flexShrink: 1 },
+  notSaved: { minHeight: sizes.touchTarget, backgroundColor: toTint(colors.danger) },
+  message: { flex: 1 },
 }));

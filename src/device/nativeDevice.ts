@@ -1,4 +1,4 @@
-import { applicationName } from 'expo-application';
+import { applicationName, nativeApplicationVersion } from 'expo-application';
 import { deviceName, modelName } from 'expo-device';
 import {
   deleteItemAsync,
@@ -13,6 +13,7 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { createCommonAdapters } from './commonAdapters';
 import { nativeDialogs } from './dialogs';
 import { nativeFileSharing } from './fileSharing';
+import { nativePasskeys } from './passkeys';
 import { nativeBiometrics, setPreviewCovered } from './privacyAdapters';
 import type { Device } from './types';
 
@@ -24,6 +25,7 @@ export function createNativeDevice(apiUrl: string): Device {
     ...createCommonAdapters(apiUrl),
     deviceName: modelName || deviceName || Platform.OS,
     appName: `${applicationName ?? t('common.appName')} (${Platform.OS === 'ios' ? 'iOS' : 'Android'})`,
+    appVersion: nativeApplicationVersion ?? '',
     secureStorage: {
       getItem: (key) => getItemAsync(key, KEYCHAIN_OPTIONS),
       setItem: (key, value) => setItemAsync(key, value, KEYCHAIN_OPTIONS),
@@ -33,6 +35,7 @@ export function createNativeDevice(apiUrl: string): Device {
     setPreviewCovered,
     dialogs: nativeDialogs,
     fileSharing: nativeFileSharing,
+    passkeys: nativePasskeys,
     DatePicker: NativeDatePicker,
     applyAppearance: (preference) =>
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { KeyValueStorage } from '../database/storage';
+import type { Schemas } from '../services/api/client';
 
 export type Unsubscribe = () => void;
 
@@ -69,12 +70,27 @@ export interface FileSharing {
   removeSharedFiles(): void;
 }
 
+export type PasskeyFailure = 'cancelled' | 'noPasskey' | 'alreadyExists' | 'noProvider' | 'unknown';
+
+export type PasskeyResult<Credential> = { credential: Credential } | { failure: PasskeyFailure };
+
+export interface PasskeyAuthenticator {
+  isSupported(): boolean;
+  createCredential(
+    options: Schemas['PasskeyCreationOptions'],
+  ): Promise<PasskeyResult<Schemas['PasskeyRegistration']>>;
+  getAssertion(
+    options: Schemas['PasskeyRequestOptions'],
+  ): Promise<PasskeyResult<Schemas['VerifyInput.PasskeyAssertion']>>;
+}
+
 export type AppearancePreference = 'system' | 'light' | 'dark';
 
 /** Everything that only a phone provides. The entry point passes an implementation to createApp. */
 export interface Device {
   deviceName: string;
   appName: string;
+  appVersion: string;
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   cryptography: Cryptography;
@@ -87,6 +103,7 @@ export interface Device {
   foreground: StatusSource;
   dialogs: Dialogs;
   fileSharing: FileSharing;
+  passkeys: PasskeyAuthenticator;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   /** Makes native controls, such as the keyboard and alerts, follow the preference. */

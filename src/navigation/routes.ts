@@ -17,6 +17,9 @@ import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PinPromptScreen } from '../screens/privateSpace/PinPromptScreen';
 import { RecurringRuleFormScreen } from '../screens/recurring/RecurringRuleFormScreen';
 import { RecurringRulesScreen } from '../screens/recurring/RecurringRulesScreen';
+import { RejectedWritesScreen } from '../screens/rejectedWrites/RejectedWritesScreen';
+import { DevicesScreen } from '../screens/security/DevicesScreen';
+import { PasskeysScreen } from '../screens/security/PasskeysScreen';
 import { CurrenciesScreen } from '../screens/settings/CurrenciesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -48,6 +51,9 @@ export const PAGE_ROUTES: Routes = {
   Privacy: PrivacyScreen,
 
   // Sync and security
+  RejectedWrites: RejectedWritesScreen,
+  Devices: DevicesScreen,
+  Passkeys: PasskeysScreen,
 
   // Tools
   Export: ExportScreen,

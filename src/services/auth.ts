@@ -10,19 +10,45 @@ const credentialsSchema = z.object({ uid: z.string(), email: z.string(), token: 
 
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+type DeviceNames = Pick<Device, 'deviceName' | 'appName'>;
+
 export async function requestEmailCode(api: ApiClient, email: string): Promise<void> {
   await api.post('/auth/email-code', { email } satisfies Schemas['EmailCodeInput']);
 }
 
-export async function verifyEmailCode(
+export function verifyEmailCode(
   api: ApiClient,
-  { deviceName, appName }: Pick<Device, 'deviceName' | 'appName'>,
+  device: DeviceNames,
   email: string,
   code: string,
 ): Promise<Credentials> {
-  const body = { email, code, deviceName, appName };
+  return createSession(api, device, { email, code });
+}
+
+export function verifyPasskey(
+  api: ApiClient,
+  device: DeviceNames,
+  passkey: Schemas['VerifyInput.PasskeyAssertion'],
+): Promise<Credentials> {
+  return createSession(api, device, { passkey });
+}
+
+async function createSession(
+  api: ApiClient,
+  { deviceName, appName }: DeviceNames,
+  proof: Partial<Schemas['VerifyInput']>,
+): Promise<Credentials> {
+  const body = { ...proof, deviceName, appName };
   const { data } = await api.post<Schemas['SignInResult']>('/auth/verify', body);
-  return { uid: data.uid, token: data.token, email };
+  return { uid: data.uid, token: data.token, email: data.email };
+}
+
+export async function fetchSessions(api: ApiClient): Promise<Schemas['SessionList.Session'][]> {
+  return (await api.get<Schemas['SessionList']>('/sessions')).data.sessions;
+}
+
+export async function revokeSession(api: ApiClient, id: string): Promise<void> {
+  await api.delete(`/sessions/${id}`);
 }
 
 export async function revokeCurrentSession(api: ApiClient): Promise<void> {

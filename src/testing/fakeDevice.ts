@@ -19,6 +19,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}) {
   return {
     deviceName: 'Test phone',
     appName: 'Two Shores',
+    appVersion: '1.0.0',
     storage: new MemoryStorage(),
     secureStorage: {
       getItem: async (key: string) => secrets.get(key) ?? null,
@@ -35,6 +36,11 @@ export function createFakeDevice(overrides: Partial<Device> = {}) {
     foreground: createStatusSource(),
     dialogs: { choose: async () => null },
     fileSharing: { share: async () => undefined, removeSharedFiles: () => undefined },
+    passkeys: {
+      isSupported: () => false,
+      createCredential: async () => ({ failure: 'cancelled' }) as const,
+      getAssertion: async () => ({ failure: 'cancelled' }) as const,
+    },
     DatePicker: () => null,
     applyAppearance: () => undefined,
     generateId: randomUUID,

@@ -36,7 +36,7 @@ def test_passkey_signs_in_its_owner(app, client, owner, authenticator, passkey):
     result = require_success(sign_in(client, authenticator))
 
     assert ApiUser(app, owner.uid, owner.email, result["token"]).sync() == owner.sync()
-    assert result["uid"] == owner.uid
+    assert (result["uid"], result["email"]) == (owner.uid, owner.email)
 
 
 def test_creation_options_require_a_verified_resident_key(owner):

@@ -39,6 +39,7 @@ class VerifyInput(ApiSchema):
 class SignInResult(ApiSchema):
     token: str
     uid: UUID
+    email: str
 
 
 class Session(ApiSchema):

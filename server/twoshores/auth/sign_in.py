@@ -3,16 +3,19 @@
 from uuid import UUID
 
 from twoshores.auth.email_codes import redeem_code
+from twoshores.auth.models import User
 from twoshores.auth.schemas import SignInResult, VerifyInput
 from twoshores.auth.sessions import create_session
 from twoshores.errors import InvalidFieldError
+from twoshores.extensions import db
 from twoshores.passkeys.service import verify_assertion
 
 
 def sign_in(credentials: VerifyInput) -> SignInResult:
     uid = verify_credentials(credentials)
+    email = db.session.get_one(User, uid).email
     token = create_session(uid, credentials.device_name, credentials.app_name)
-    return SignInResult(token=token, uid=uid)
+    return SignInResult(token=token, uid=uid, email=email)
 
 
 def verify_credentials(credentials: VerifyInput) -> UUID:

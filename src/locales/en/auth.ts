@@ -9,6 +9,8 @@ export const auth = {
   code: 'Code',
   codeIncomplete: 'Enter all 6 digits.',
   signIn: 'Sign in',
+  or: 'or',
+  signInWithPasskey: 'Sign in with a passkey',
   resendCode: 'Send a new code',
   codeResent: 'A new code is on its way.',
   changeEmail: 'Use another address',

@@ -12,6 +12,8 @@ import { payees } from './payees';
 import { privacy } from './privacy';
 import { privateSpace } from './privateSpace';
 import { recurring } from './recurring';
+import { rejectedWrites } from './rejectedWrites';
+import { security } from './security';
 import { settings } from './settings';
 import { setup } from './setup';
 import { sync } from './sync';
@@ -36,6 +38,8 @@ export const en = {
   privacy,
   privateSpace,
   recurring,
+  rejectedWrites,
+  security,
   settings,
   setup,
   sync,

@@ -23,7 +23,7 @@ export const settings = {
     message: 'Your data is removed from this device. It comes back when you sign in again.',
     unsavedTitle: 'Some entries are not saved yet',
     unsavedMessage:
-      'They exist only on this device, and signing out deletes them. Go online and check “Not saved” first.',
+      'They exist only on this device, and signing out deletes them. To keep them, go online and check “Not saved” first.',
     anyway: 'Sign out anyway',
   },
   deletion: {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
+import { PasskeySignIn } from './PasskeySignIn';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
@@ -11,6 +12,8 @@ import { StandaloneScreen } from '../../components/StandaloneScreen';
 import { Text } from '../../components/Text';
 import { useAppController } from '../../context/AppContext';
 import { t } from '../../locales';
+import type { Credentials } from '../../services/auth';
+import { schedulePasskeyOffer } from '../../services/passkeys';
 
 export function SignInScreen(): ReactElement {
   const controller = useAppController();
@@ -20,6 +23,10 @@ export function SignInScreen(): ReactElement {
   const showCodeForm = (recipient: string): void => {
     setEmail(recipient);
     setIsCodeSent(true);
+  };
+  const signIn = async (credentials: Credentials): Promise<void> => {
+    await schedulePasskeyOffer(controller.deviceScope);
+    await controller.signIn(credentials);
   };
   return (
     <StandaloneScreen>
@@ -35,11 +42,7 @@ export function SignInScreen(): ReactElement {
       <Card>
         {isCodeSent ? (
           <>
-            <CodeForm
-              email={email}
-              submitLabel={t('auth.signIn')}
-              onVerified={(credentials) => controller.signIn(credentials)}
-            />
+            <CodeForm email={email} submitLabel={t('auth.signIn')} onVerified={signIn} />
             <Button
               label={t('auth.changeEmail')}
               variant="quiet"
@@ -48,7 +51,10 @@ export function SignInScreen(): ReactElement {
             />
           </>
         ) : (
-          <EmailForm initialEmail={email} onCodeSent={showCodeForm} />
+          <>
+            <EmailForm initialEmail={email} onCodeSent={showCodeForm} />
+            <PasskeySignIn />
+          </>
         )}
       </Card>
       <Text variant="caption" color="textSecondary" align="center">

@@ -11,11 +11,13 @@ import { NoAccountsState } from '../accounts/NoAccountsState';
 import { BudgetBars } from '../budgets/BudgetBars';
 import { DueInstallments } from '../loans/DueInstallments';
 import { DueRecurringItems } from '../recurring/DueRecurringItems';
+import { PasskeyOffer } from '../security/PasskeyOffer';
 
 export function HomeScreen(): ReactElement {
   const hasAccounts = useLedger().accounts.size > 0;
   return (
     <ScrollScreen summary={<NetWorthSummary hasAccounts={hasAccounts} />}>
+      <PasskeyOffer />
       {hasAccounts ? (
         <>
           <CurrencyColumns />

@@ -1,21 +1,26 @@
 import { useContext, type ReactElement } from 'react';
 
 import { AppearanceSettings } from './AppearanceSettings';
-import { SignOutRow } from './SignOutRow';
+import { DeletionSettings } from './DeletionSettings';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useSession } from '../../context/AppContext';
 import { BillingContext } from '../../context/BillingContext';
+import { useDevice, useSession } from '../../context/AppContext';
 import { listCurrencies } from '../../domain/accounts';
-import { useProfile } from '../../hooks/useUserState';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useProfile, useUserState } from '../../hooks/useUserState';
 import { t } from '../../locales';
 import type { ScreenProps } from '../../navigation/types';
+import { selectNotSavedCount } from '../../store/outboxSelectors';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { credentials } = useSession();
   const profile = useProfile();
   const hasBilling = useContext(BillingContext) !== null;
+  const { appVersion } = useDevice();
+  const notSavedCount = useUserState(selectNotSavedCount);
+  const signOut = useSignOut();
   return (
     <ScrollScreen title={t('settings.title')}>
       <ListGroup>
@@ -55,7 +60,29 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
       <AppearanceSettings />
 
+      <ListGroup title={t('settings.security')}>
+        <ListRow
+          icon="finger-print"
+          title={t('security.passkeys.title')}
+          onPress={() => navigation.navigate('Passkeys')}
+        />
+        <ListRow
+          icon="phone-portrait-outline"
+          title={t('security.devices.title')}
+          onPress={() => navigation.navigate('Devices')}
+        />
+      </ListGroup>
+
       <ListGroup title={t('settings.data')}>
+        {notSavedCount > 0 && (
+          <ListRow
+            icon="alert-circle-outline"
+            iconColor="danger"
+            title={t('rejectedWrites.title')}
+            value={String(notSavedCount)}
+            onPress={() => navigation.navigate('RejectedWrites')}
+          />
+        )}
         <ListRow
           icon="share-outline"
           title={t('exporting.title')}
@@ -69,11 +96,22 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       </ListGroup>
 
       <ListGroup>
-        <SignOutRow />
+        <ListRow
+          icon="log-out-outline"
+          title={t('sync.signOut')}
+          trailing={null}
+          disabled={signOut.isRunning}
+          onPress={signOut.run}
+        />
       </ListGroup>
+
+      <DeletionSettings />
 
       <Text variant="caption" color="textSecondary" align="center">
         {t('settings.rateCredit')}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('settings.version', { version: appVersion })}
       </Text>
     </ScrollScreen>
   );

@@ -1,10 +1,7 @@
-import type { ReactElement } from 'react';
-
-import { ListRow } from '../../components/ListRow';
-import { useAppController, useSession } from '../../context/AppContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirm, type Confirmation } from '../../hooks/useConfirm';
-import { t } from '../../locales';
+import { useAsyncAction, type AsyncAction } from './useAsyncAction';
+import { useConfirm, type Confirmation } from './useConfirm';
+import { useAppController, useSession } from '../context/AppContext';
+import { t } from '../locales';
 
 const PLAIN_CONFIRMATION: Confirmation = {
   title: t('settings.signOut.title'),
@@ -19,11 +16,12 @@ const DATA_LOSS_CONFIRMATION: Confirmation = {
   confirmLabel: t('settings.signOut.anyway'),
 };
 
-export function SignOutRow(): ReactElement {
+/** Signs this device out after a confirmation, which warns if entries would be lost. */
+export function useSignOut(): AsyncAction<[]> {
   const controller = useAppController();
   const { store } = useSession();
   const confirm = useConfirm();
-  const signOut = useAsyncAction(async () => {
+  return useAsyncAction(async () => {
     // Private entries count, because they would be lost too. The warning therefore gives no number.
     const { outbox, acceptedRequestIds, unreadableEntries } = store.getState();
     const losesEntries =
@@ -32,13 +30,4 @@ export function SignOutRow(): ReactElement {
     if (await confirm(losesEntries ? DATA_LOSS_CONFIRMATION : PLAIN_CONFIRMATION))
       await controller.signOut();
   });
-  return (
-    <ListRow
-      icon="log-out-outline"
-      title={t('sync.signOut')}
-      trailing={null}
-      disabled={signOut.isRunning}
-      onPress={signOut.run}
-    />
-  );
 }

@@ -1,0 +1,33 @@
+export const rejectedWrites = {
+  title: 'Not saved',
+  intro: 'These are kept on this device only, and are not in your totals.',
+  lockedHint:
+    'Entries that may involve a private account appear while the private space is unlocked.',
+  emptyTitle: 'Nothing to fix',
+  emptyMessage: 'If the server ever refuses an entry, it waits for you here.',
+  actions: { create: 'New %{record}', update: 'Edited %{record}', delete: 'Deleted %{record}' },
+  records: {
+    accounts: 'account',
+    categories: 'category',
+    payees: 'payee',
+    budgets: 'budget',
+    loans: 'loan',
+    recurringRules: 'recurring item',
+    transactions: 'transaction',
+  },
+  entryTypes: { expense: 'Expense', income: 'Income', transfer: 'Transfer' },
+  currencyChange: 'Change of currencies',
+  deletedCategory: 'Deleted category',
+  reopen: 'Reopen',
+  saveAgain: 'Save again',
+  discard: 'Discard',
+  discardTitle: 'Discard this entry?',
+  discardMessage: 'It was never saved, so it cannot be brought back.',
+  restoredTitle: 'The server was restored from a backup',
+  restoredMessage: 'It lost some recent changes, but this device still has them.',
+  saveAllAgain: { one: 'Save it again', other: 'Save all %{count} again' },
+  unreadableTitle: { one: '1 entry cannot be read', other: '%{count} entries cannot be read' },
+  unreadableMessage:
+    'The copy on this device is damaged or was made by a newer version. Update the app, or check your recent entries and add what is missing.',
+  discardUnreadableTitle: 'Discard what cannot be read?',
+};

@@ -1,0 +1,53 @@
+import { selectCompleteLedger, selectPinHash } from './selectors';
+import type { UserState } from './userState';
+import type { OutboxEntry } from '../database/outbox';
+import type { Ledger } from '../domain/ledger';
+import { memoizeByReference } from '../domain/memoize';
+import { createPublicWriteFilter } from '../domain/writeVisibility';
+
+const filterPublicEntries = memoizeByReference(
+  (outbox: readonly OutboxEntry[], cache: Ledger, ledger: Ledger) => {
+    const isPublic = createPublicWriteFilter(
+      cache,
+      ledger,
+      outbox.map(({ write }) => write),
+    );
+    return outbox.filter(({ write }) => isPublic(write));
+  },
+);
+
+const filterRejectedEntries = memoizeByReference((entries: readonly OutboxEntry[]) =>
+  entries.filter((entry) => entry.rejection),
+);
+
+/** Without a PIN nothing is private, and nothing could be unlocked. */
+export function selectHidesPrivateEntries(state: UserState): boolean {
+  return !state.isUnlocked && selectPinHash(state) !== null;
+}
+
+/** The one source of outbox entries for every list and count on screen. */
+export function selectVisibleOutbox(state: UserState): readonly OutboxEntry[] {
+  return selectHidesPrivateEntries(state) && state.outbox.length > 0
+    ? filterPublicEntries(state.outbox, state.cache, selectCompleteLedger(state))
+    : state.outbox;
+}
+
+export function selectRejectedEntries(state: UserState): readonly OutboxEntry[] {
+  return filterRejectedEntries(selectVisibleOutbox(state));
+}
+
+export function selectWaitingCount(state: UserState): number {
+  return selectVisibleOutbox(state).filter(
+    ({ rejection, clientRequestId }) =>
+      !rejection && !state.acceptedRequestIds.has(clientRequestId),
+  ).length;
+}
+
+/** An unreadable entry may be private. */
+export function selectUnreadableCount(state: UserState): number {
+  return selectHidesPrivateEntries(state) ? 0 : state.unreadableEntries.size;
+}
+
+export function selectNotSavedCount(state: UserState): number {
+  return selectRejectedEntries(state).length + selectUnreadableCount(state);
+}
