@@ -15,7 +15,6 @@ export const loans = {
   nextPayment: 'Next payment',
   nextOn: 'Next %{date}',
   due: 'Due',
-  dueLine: 'Due %{date} · %{amount}',
   repaid: 'Repaid',
   repaidMessage: 'This loan is fully repaid.',
   recordPayment: 'Record payment',

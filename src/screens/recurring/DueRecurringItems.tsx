@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { describeNextDue, describeRule } from './describeRule';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { IconDisc } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
+import { DueCard } from '../../components/DueCard';
+import { Column } from '../../components/Layout';
 import {
   buildPostRequest,
   buildSkipWrite,
@@ -19,12 +17,11 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import { useLedger, useToday } from '../../hooks/useUserState';
 import { t } from '../../locales';
-import { radius, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { formatMoney } from '../../utils/format';
 
 /** The next item appears under the finger at once, and a double tap must not reach it. */
 const DOUBLE_TAP_INTERVAL_MS = 700;
-const MIN_SUMMARY_WIDTH = 170;
 
 /** One card for the oldest open occurrence of each rule that is due. */
 export function DueRecurringItems(): ReactElement | null {
@@ -73,56 +70,43 @@ interface DueItemCardProps {
 function DueItemCard({ item, disabled, onPost, onSkip }: DueItemCardProps): ReactElement {
   const { rule, dueDate, dueCount } = item;
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
   const { name, icon, color } = describeRule(useLedger(), rule);
   const { type, amountMinor, currency } = rule.template;
   const amountText = formatMoney(amountMinor, currency, type === 'income' ? 'always' : undefined);
 
   return (
-    <Card variant="row" testID="due-recurring-item" style={styles.card}>
-      <Row style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
-        <IconDisc icon={icon} color={color} size={36} />
-        <Column fill gap="xxs" align="flex-start">
-          <Text variant="label" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="small" color="textSecondary">
-            {`${describeNextDue(dueDate, today)} · ${amountText}`}
-          </Text>
-          {dueCount > 1 && (
-            <Badge label={t('recurring.dueCount', { count: dueCount })} color="warning" />
-          )}
-        </Column>
-      </Row>
-      <Row gap="xxs">
-        <Button
-          label={t('recurring.skip')}
-          accessibilityLabel={t('recurring.skipNamed', { name })}
-          variant="quiet"
-          isCompact
-          disabled={disabled}
-          onPress={onSkip}
-          style={styles.skipButton}
-        />
-        <Button
-          label={t('recurring.post')}
-          accessibilityLabel={t('recurring.postNamed', { name })}
-          isCompact
-          disabled={disabled}
-          onPress={onPost}
-        />
-      </Row>
-    </Card>
+    <DueCard
+      testID="due-recurring-item"
+      icon={icon}
+      color={color}
+      title={name}
+      caption={`${describeNextDue(dueDate, today)} · ${amountText}`}
+      badge={
+        dueCount > 1 && (
+          <Badge label={t('recurring.dueCount', { count: dueCount })} color="warning" />
+        )
+      }
+    >
+      <Button
+        label={t('recurring.skip')}
+        accessibilityLabel={t('recurring.skipNamed', { name })}
+        variant="quiet"
+        isCompact
+        disabled={disabled}
+        onPress={onSkip}
+        style={styles.skipButton}
+      />
+      <Button
+        label={t('recurring.post')}
+        accessibilityLabel={t('recurring.postNamed', { name })}
+        isCompact
+        disabled={disabled}
+        onPress={onPost}
+      />
+    </DueCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-    borderRadius: radius.card,
-  },
-  summary: { flexGrow: 1, flexShrink: 1 },
   skipButton: { paddingHorizontal: spacing.sm },
 });
