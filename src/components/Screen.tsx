@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScrollProps } from '../hooks/useScrollProps';
@@ -87,27 +88,32 @@ export function SummaryPanel({ children }: PropsWithChildren): ReactElement {
 
 interface ScrollScreenProps extends Omit<ScreenProps, 'hasSummary'> {
   summary?: ReactNode;
+  /** Keeps the focused field above the keyboard. */
+  hasTextFields?: boolean;
   /** Runs on pull to refresh, together with the sync. */
   onRefresh?: () => Promise<unknown>;
 }
 
 export function ScrollScreen({
   summary,
+  hasTextFields,
   onRefresh,
   children,
   ...screenProps
 }: ScrollScreenProps): ReactElement {
   const styles = useStyles();
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
+  const Scroller = hasTextFields ? KeyboardAwareScrollView : ScrollView;
   return (
     <Screen hasSummary={Boolean(summary)} {...screenProps}>
-      <ScrollView
+      <Scroller
+        {...(hasTextFields && { bottomOffset: 2 * sizes.field })}
         contentContainerStyle={[styles.scrollContent, contentContainerStyle]}
         {...scrollProps}
       >
         {summary && <SummaryPanel>{summary}</SummaryPanel>}
         <View style={styles.body}>{children}</View>
-      </ScrollView>
+      </Scroller>
     </Screen>
   );
 }

@@ -67,6 +67,12 @@ export function divideIntegers(dividend: bigint, divisor: bigint): number {
   return Number((2n * dividend + half) / (2n * divisor));
 }
 
+/** Returns `partMinor` as a percentage of `totalMinor`, which is positive, with one decimal. */
+export function calculatePercentage(partMinor: number, totalMinor: number): string {
+  const permille = divideIntegers(BigInt(partMinor) * 1000n, BigInt(totalMinor));
+  return new Big(permille).div(10).toFixed(1);
+}
+
 export function toFraction(decimal: string | number): Fraction {
   const [integerPart, fraction = ''] = new Big(decimal).toFixed().split('.');
   return {

@@ -3,10 +3,10 @@ import Big from 'big.js';
 import { addMonthsToMonth } from './dates';
 import { getMonthTransactions, listMonths, type Ledger } from './ledger';
 import { memoizeByReference } from './memoize';
-import { sumAmounts } from './money';
+import { calculatePercentage, sumAmounts } from './money';
 import { findRateOn, type RateHistory } from './rates';
 import type { Payee, Transaction } from './records';
-import { assessExchange, calculateCostPct, type ExchangeAssessment } from './transfers';
+import { assessExchange, type ExchangeAssessment } from './transfers';
 import { getCurrencies, sumKnownAmounts, type Currencies } from './valuation';
 
 export interface Remittance extends ExchangeAssessment {
@@ -125,6 +125,7 @@ function sumRemittances(remittances: Remittance[]): RemittanceTotals {
     sentMinor,
     arrivedMinor: sumAmounts(remittances, (remittance) => remittance.arrivedMinor),
     costMinor,
-    costPct: costMinor === null || sentMinor === 0 ? null : calculateCostPct(costMinor, sentMinor),
+    costPct:
+      costMinor === null || sentMinor === 0 ? null : calculatePercentage(costMinor, sentMinor),
   };
 }

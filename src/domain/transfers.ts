@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { divideAmount, divideIntegers } from './money';
+import { calculatePercentage, divideAmount } from './money';
 import { convertCurrency, type CurrencyPair, type ExchangeRate } from './rates';
 
 /** A received amount further than this from the reference is probably mistyped. */
@@ -54,15 +54,9 @@ export function assessExchange(
   return {
     obtainedRate,
     costMinor,
-    costPct: calculateCostPct(costMinor, amountMinor),
+    costPct: calculatePercentage(costMinor, amountMinor),
     isImplausible: Math.abs(costMinor) * 100 > amountMinor * MAX_PLAUSIBLE_DEVIATION_PCT,
   };
-}
-
-/** Returns `costMinor` as a percentage of `amountMinor`, with one decimal. */
-export function calculateCostPct(costMinor: number, amountMinor: number): string {
-  const permille = divideIntegers(BigInt(costMinor) * 1000n, BigInt(amountMinor));
-  return new Big(permille).div(10).toFixed(1);
 }
 
 function divideToRate(dividendMinor: number, divisorMinor: number): string {

@@ -20,6 +20,9 @@ import { RecurringRulesScreen } from '../screens/recurring/RecurringRulesScreen'
 import { RejectedWritesScreen } from '../screens/rejectedWrites/RejectedWritesScreen';
 import { DevicesScreen } from '../screens/security/DevicesScreen';
 import { PasskeysScreen } from '../screens/security/PasskeysScreen';
+import { MonthlyReportScreen } from '../screens/reports/MonthlyReportScreen';
+import { RateHistoryScreen } from '../screens/reports/RateHistoryScreen';
+import { RemittancesScreen } from '../screens/reports/RemittancesScreen';
 import { CurrenciesScreen } from '../screens/settings/CurrenciesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -38,6 +41,9 @@ export const PAGE_ROUTES: Routes = {
   RecurringRules: RecurringRulesScreen,
 
   // Reports
+  MonthlyReport: MonthlyReportScreen,
+  Remittances: RemittancesScreen,
+  RateHistory: RateHistoryScreen,
 
   // Private space
 

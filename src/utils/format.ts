@@ -46,8 +46,13 @@ export function formatDecimal(decimalText: string, signDisplay?: SignDisplay): s
 /** For example `1 EUR = 104.20 INR`, in the direction whose number is at least 1. */
 export function formatRate(exchangeRate: CurrencyPair & { rate: string }): string {
   const { base, quote, rate } = orientRate(exchangeRate);
+  return `1 ${base} = ${formatRateValue(rate)} ${quote}`;
+}
+
+/** For example `104.20`, or `1.0850` for a rate below 10. */
+export function formatRateValue(rate: string): string {
   const value = new Big(rate);
-  return `1 ${base} = ${formatDecimal(value.toFixed(value.lt(10) ? 4 : 2))} ${quote}`;
+  return formatDecimal(value.toFixed(value.lt(10) ? 4 : 2));
 }
 
 /** Returns the text of an amount field for an amount. Zero gives an empty field. */

@@ -1,22 +1,21 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { CurveType, LineChart } from 'react-native-gifted-charts';
 
+import { DragDetector } from './DragDetector';
 import { findNearestIndex, normalizeValues } from './scale';
 import { useLayoutWidth } from './useLayoutWidth';
 import { toTint, type ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
-import { playHaptic } from '../../utils/feedback';
 
-/** LineChart draws this much above the `height` that it is given. */
-const TOP_PADDING = 9;
+/** LineChart draws a value this far above its own height from the bottom. */
+const BASELINE_OFFSET = 1;
+const TOP_PADDING = 12;
 /** Keeps some of the area under the lowest point. */
 const BOTTOM_PADDING = 16;
 const END_PADDING = 22;
 const MARKER_SIZE = 18;
-const DRAG_THRESHOLD = 8;
 
 interface AreaChartProps {
   /** Evenly spaced in time, oldest first, and not empty. Memoize it: a new array redraws the line. */
@@ -35,43 +34,31 @@ export function AreaChart({
   values,
   label,
   color = 'accent',
-  height = 84,
+  height = 88,
   selectedIndex,
   onSelect,
 }: AreaChartProps): ReactElement {
   const lineColor = useTheme().colors[color];
   const [width, onLayout] = useLayoutWidth();
   const plotWidth = width - END_PADDING;
-  const plotHeight = height - TOP_PADDING;
   const pointHeights = useMemo(
     () =>
       normalizeValues(values).map(
-        (fraction) => BOTTOM_PADDING + fraction * (plotHeight - BOTTOM_PADDING),
+        (fraction) => BOTTOM_PADDING + fraction * (height - TOP_PADDING - BOTTOM_PADDING),
       ),
-    [values, plotHeight],
+    [values, height],
   );
-
-  const selectPointAt = ({ x }: { x: number }): void =>
-    onSelect(findNearestIndex(x, plotWidth, values.length));
-  // A vertical movement fails the gesture, which leaves it to the enclosing ScrollView.
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onStart((event) => {
-      playHaptic('tap');
-      selectPointAt(event);
-    })
-    .onUpdate(selectPointAt)
-    .onFinalize(() => onSelect(null));
 
   const lastIndex = values.length - 1;
   const markerIndex = Math.min(selectedIndex ?? lastIndex, lastIndex);
   const left = markerIndex === lastIndex ? plotWidth : (markerIndex / lastIndex) * plotWidth;
-  const bottom = pointHeights[markerIndex];
+  const bottom = pointHeights[markerIndex]! + BASELINE_OFFSET;
 
   return (
-    <GestureDetector gesture={drag} touchAction="pan-y">
+    <DragDetector
+      findIndex={(x) => findNearestIndex(x, plotWidth, values.length)}
+      onSelect={onSelect}
+    >
       <View
         accessible
         role="img"
@@ -83,7 +70,7 @@ export function AreaChart({
           <AreaLine
             pointHeights={pointHeights}
             width={plotWidth}
-            height={plotHeight}
+            height={height}
             color={lineColor}
           />
           {selectedIndex !== null && (
@@ -94,7 +81,7 @@ export function AreaChart({
           </View>
         </View>
       </View>
-    </GestureDetector>
+    </DragDetector>
   );
 }
 

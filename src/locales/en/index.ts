@@ -14,6 +14,7 @@ import { privateSpace } from './privateSpace';
 import { recurring } from './recurring';
 import { rejectedWrites } from './rejectedWrites';
 import { security } from './security';
+import { reports } from './reports';
 import { settings } from './settings';
 import { setup } from './setup';
 import { sync } from './sync';
@@ -40,6 +41,7 @@ export const en = {
   recurring,
   rejectedWrites,
   security,
+  reports,
   settings,
   setup,
   sync,

@@ -52,11 +52,17 @@ function ColumnCard({ title, column }: { title: string; column: CurrencyColumn }
 
 function Subtotal({ label, amountMinor }: { label: string; amountMinor: number }): ReactElement {
   return (
-    <Row wrap justify="space-between" style={styles.subtotal}>
+    <Row wrap gap="xxs">
       <Text variant="small" color="textSecondary">
         {label}
       </Text>
-      <Text variant="small" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="small"
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.subtotal}
+      >
         {formatAmount(amountMinor)}
       </Text>
     </Row>
@@ -66,5 +72,5 @@ function Subtotal({ label, amountMinor }: { label: string; amountMinor: number }
 const styles = StyleSheet.create({
   card: { flex: 1, gap: spacing.xs, padding: spacing.md },
   title: { flexShrink: 1 },
-  subtotal: { rowGap: 0, columnGap: spacing.xs },
+  subtotal: { marginLeft: 'auto' },
 });

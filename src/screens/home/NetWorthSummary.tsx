@@ -75,9 +75,16 @@ function buildChart(
     hostMinor === null ? [] : { date, value: hostMinor },
   );
   if (points.length < series.length) return null;
+  const ascending = [...points].sort((left, right) => left.value - right.value);
+  const keyPoints = {
+    first: points[0]!,
+    last: points.at(-1)!,
+    lowest: ascending[0]!,
+    highest: ascending.at(-1)!,
+  };
   return {
     values: points.map(({ value }) => value),
-    label: describeSeries(t('home.netWorth'), points, today, ({ value }) =>
+    label: describeSeries(t('home.netWorth'), keyPoints, today, ({ value }) =>
       formatMoney(value, currency),
     ),
   };

@@ -1,0 +1,13 @@
+import { assignSliceColors } from './sliceColors';
+import { buildCategory } from '../../testing/factories';
+import { CATEGORY_COLORS } from '../../theme/colors';
+
+test('a repeated colour is replaced by one that no other slice uses', () => {
+  const slices = ['red', 'red', 'blue'].map((color) => ({
+    category: buildCategory({ color }),
+    amountMinor: 100,
+  }));
+
+  const { red, orange, blue } = CATEGORY_COLORS;
+  expect(assignSliceColors(slices)).toEqual([red, orange, blue]);
+});
