@@ -46,6 +46,8 @@ export function createApp({ apiUrl, device, billing }: AppDependencies): AppInst
     device,
     onWriteRejected: (error) =>
       showToast('error', t('sync.notSaved', { reason: describeError(error) })),
+    onReceiptRejected: (error) =>
+      showToast('error', t('receipts.rejected', { reason: describeError(error) })),
     onSessionEnded: showErrorToast,
   });
   void preventAutoHideAsync();

@@ -3,6 +3,8 @@ import { browserBiometrics } from './browserBiometrics';
 import { browserDialogs } from './browserDialogs';
 import { browserFileSharing } from './browserFileSharing';
 import { browserPasskeys } from './browserPasskeys';
+import { openBrowserFileStore } from './browserFileStore';
+import { browserPhotoPicker } from './browserPhotoPicker';
 import { installPreviewStyles } from './previewStyles';
 import packageJson from '../../package.json';
 import { createCommonAdapters } from '../../src/device/commonAdapters';
@@ -26,6 +28,8 @@ export function createBrowserDevice(apiUrl: string): Device {
     dialogs: browserDialogs,
     fileSharing: browserFileSharing,
     passkeys: browserPasskeys,
+    photoPicker: browserPhotoPicker,
+    openFileStore: openBrowserFileStore,
     DatePicker: BrowserDatePicker,
     applyAppearance: (preference) => {
       document.documentElement.style.colorScheme =

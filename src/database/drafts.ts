@@ -40,6 +40,10 @@ export class Drafts {
     return this.drafts.get(formKey);
   }
 
+  listValues(): Draft['values'][] {
+    return [...this.drafts.values()].map(({ values }) => values);
+  }
+
   /** Returns the route of a form that was being edited when the app last stopped. */
   findOpenRoute(): Draft['openRoute'] {
     return [...this.drafts.values()].find((draft) => draft.openRoute)?.openRoute ?? null;

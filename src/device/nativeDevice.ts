@@ -14,6 +14,8 @@ import { createCommonAdapters } from './commonAdapters';
 import { nativeDialogs } from './dialogs';
 import { nativeFileSharing } from './fileSharing';
 import { nativePasskeys } from './passkeys';
+import { openNativeFileStore } from './fileStore';
+import { nativePhotoPicker } from './photoPicker';
 import { nativeBiometrics, setPreviewCovered } from './privacyAdapters';
 import type { Device } from './types';
 
@@ -36,6 +38,8 @@ export function createNativeDevice(apiUrl: string): Device {
     dialogs: nativeDialogs,
     fileSharing: nativeFileSharing,
     passkeys: nativePasskeys,
+    photoPicker: nativePhotoPicker,
+    openFileStore: openNativeFileStore,
     DatePicker: NativeDatePicker,
     applyAppearance: (preference) =>
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),

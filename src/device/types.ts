@@ -84,6 +84,33 @@ export interface PasskeyAuthenticator {
   ): Promise<PasskeyResult<Schemas['VerifyInput.PasskeyAssertion']>>;
 }
 
+export type PhotoSource = 'camera' | 'library';
+
+/** A picked photo is a temporary file, until a FileStore imports it. */
+export type PhotoPickResult =
+  | { status: 'picked'; uri: string; byteCount: number }
+  | { status: 'cancelled' }
+  | { status: 'denied' };
+
+export interface PhotoPicker {
+  pick(source: PhotoSource): Promise<PhotoPickResult>;
+  /** Opens the system settings in which a denied permission can be granted. */
+  openSettings(): Promise<void>;
+}
+
+/** One directory of the app's files. The `find` methods resolve to null for a missing file. */
+export interface FileStore {
+  importFile(sourceUri: string, name: string): Promise<void>;
+  writeBytes(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Returns a URI that an Image can show. */
+  findUri(name: string): Promise<string | null>;
+  /** Returns the value that a FormData needs to upload the file. */
+  findFormPart(name: string): Promise<Blob | null>;
+  listNames(): Promise<string[]>;
+  /** Removing a missing file succeeds. */
+  remove(name: string): Promise<void>;
+}
+
 export type AppearancePreference = 'system' | 'light' | 'dark';
 
 /** Everything that only a phone provides. The entry point passes an implementation to createApp. */
@@ -104,6 +131,9 @@ export interface Device {
   dialogs: Dialogs;
   fileSharing: FileSharing;
   passkeys: PasskeyAuthenticator;
+  photoPicker: PhotoPicker;
+  /** The system may evict the files of `cache`, but never those of `documents`. */
+  openFileStore(location: 'documents' | 'cache', path: string): FileStore;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   /** Makes native controls, such as the keyboard and alerts, follow the preference. */

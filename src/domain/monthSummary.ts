@@ -51,6 +51,15 @@ export function getMonthSummary(
   return summarizeMonth(transactions, getCurrencies(ledger), ledger.categories, history);
 }
 
+/** Sums expenses, or incomes, exactly as a month's summary does. */
+export function sumTransactions(
+  transactions: readonly Transaction[],
+  currencies: Currencies,
+  history: RateHistory | null,
+): ReportAmount {
+  return sumRows(valueTransactions(transactions, currencies, history), currencies);
+}
+
 const summarizeMonth = memoizeByReference(
   (
     transactions: readonly Transaction[],
@@ -58,11 +67,7 @@ const summarizeMonth = memoizeByReference(
     categories: Ledger['categories'],
     history: RateHistory | null,
   ): MonthSummary => {
-    const rows = transactions.filter(isIncomeOrSpending).map((transaction) => {
-      const rate = findRateOn(history, transaction.date);
-      const { hostMinor, homeMinor } = toDualAmount(transaction, currencies, rate);
-      return { transaction, hostMinor, homeMinor };
-    });
+    const rows = valueTransactions(transactions, currencies, history);
     const incomeRows = rows.filter(({ transaction }) => transaction.type === 'income');
     const expenseRows = rows.filter(({ transaction }) => transaction.type === 'expense');
     const income = sumRows(incomeRows, currencies);
@@ -77,6 +82,18 @@ const summarizeMonth = memoizeByReference(
     };
   },
 );
+
+function valueTransactions(
+  transactions: readonly Transaction[],
+  currencies: Currencies,
+  history: RateHistory | null,
+): ValuedTransaction[] {
+  return transactions.filter(isIncomeOrSpending).map((transaction) => {
+    const rate = findRateOn(history, transaction.date);
+    const { hostMinor, homeMinor } = toDualAmount(transaction, currencies, rate);
+    return { transaction, hostMinor, homeMinor };
+  });
+}
 
 function sumByCategory(
   rows: ValuedTransaction[],

@@ -2,7 +2,7 @@ import { getSignedAmount, isIncomeOrSpending } from './balances';
 import { findCategory, listCategoryIdsWithChildren } from './categories';
 import { getMonthTransactions, listMonths, type Ledger } from './ledger';
 import { memoizeByReference } from './memoize';
-import type { Transaction } from './records';
+import type { Transaction, TransactionType } from './records';
 import { combinePredicates, createSearchPredicate, type TransactionPredicate } from './search';
 import type { CurrencyAmount } from './valuation';
 
@@ -18,6 +18,7 @@ export interface TransactionFilter {
   currency?: string | null;
   month?: string | null;
   query?: string | null;
+  type?: TransactionType | null;
 }
 
 export interface DateHeader {
@@ -81,6 +82,7 @@ function listMatchesByMonth(
     filter.accountId,
     filter.categoryId,
     filter.currency,
+    filter.type,
     query,
   );
   const matches: (readonly Transaction[])[] = [];
@@ -103,6 +105,7 @@ const getPredicate = memoizeByReference(
     accountId: TransactionFilter['accountId'],
     categoryId: TransactionFilter['categoryId'],
     currency: TransactionFilter['currency'],
+    type: TransactionFilter['type'],
     query: TransactionFilter['query'],
   ): TransactionPredicate | null => {
     const predicates: TransactionPredicate[] = [];
@@ -111,6 +114,7 @@ const getPredicate = memoizeByReference(
     }
     if (categoryId) predicates.push(createCategoryPredicate(categories, categoryId));
     if (currency) predicates.push((row) => row.currency === currency);
+    if (type) predicates.push((row) => row.type === type);
     if (payees && query) predicates.push(createSearchPredicate({ categories, payees }, query));
     return predicates.length > 0 ? combinePredicates(predicates) : null;
   },

@@ -19,13 +19,14 @@ const DATA_LOSS_CONFIRMATION: Confirmation = {
 /** Signs this device out after a confirmation, which warns if entries would be lost. */
 export function useSignOut(): AsyncAction<[]> {
   const controller = useAppController();
-  const { store } = useSession();
+  const { store, receipts } = useSession();
   const confirm = useConfirm();
   return useAsyncAction(async () => {
     // Private entries count, because they would be lost too. The warning therefore gives no number.
     const { outbox, acceptedRequestIds, unreadableEntries } = store.getState();
     const losesEntries =
       unreadableEntries.size > 0 ||
+      receipts.queue.entries.size > 0 ||
       outbox.some(({ clientRequestId }) => !acceptedRequestIds.has(clientRequestId));
     if (await confirm(losesEntries ? DATA_LOSS_CONFIRMATION : PLAIN_CONFIRMATION))
       await controller.signOut();

@@ -6,6 +6,7 @@ import type { ScreenProps, TabParams } from './types';
 import { useUserState } from '../hooks/useUserState';
 import { AccountsScreen } from '../screens/accounts/AccountsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { TransactionsScreen } from '../screens/transactions/TransactionsScreen';
 import { selectVisibleLedger } from '../store/selectors';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -24,6 +25,7 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactElement 
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Accounts" component={AccountsScreen} />
+      <Tab.Screen name="Transactions" component={TransactionsScreen} />
     </Tab.Navigator>
   );
 }

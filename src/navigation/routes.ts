@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { ScreenProps, StackParams } from './types';
+import { AccountDetailScreen } from '../screens/accounts/AccountDetailScreen';
 import { AccountFormScreen } from '../screens/accounts/AccountFormScreen';
 import { BudgetFormScreen } from '../screens/budgets/BudgetFormScreen';
 import { BudgetsScreen } from '../screens/budgets/BudgetsScreen';
@@ -11,6 +12,7 @@ import { LoanDetailScreen } from '../screens/loans/LoanDetailScreen';
 import { LoanFormScreen } from '../screens/loans/LoanFormScreen';
 import { LoansScreen } from '../screens/loans/LoansScreen';
 import { PrepaymentFormScreen } from '../screens/loans/PrepaymentFormScreen';
+import { BalanceAdjustmentScreen } from '../screens/accounts/BalanceAdjustmentScreen';
 import { PayeeFormScreen } from '../screens/payees/PayeeFormScreen';
 import { PayeesScreen } from '../screens/payees/PayeesScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
@@ -27,12 +29,15 @@ import { CurrenciesScreen } from '../screens/settings/CurrenciesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TransactionFormScreen } from '../screens/transactionForm/TransactionFormScreen';
+import { FilteredTransactionsScreen } from '../screens/transactions/FilteredTransactionsScreen';
 
 export type Routes = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
 
 /** Screens that are pushed on the stack. iOS cannot push one while a sheet is open. */
 export const PAGE_ROUTES: Routes = {
   // Accounts and transactions
+  AccountDetail: AccountDetailScreen,
+  FilteredTransactions: FilteredTransactionsScreen,
 
   // Planning
   Budgets: BudgetsScreen,
@@ -69,6 +74,7 @@ export const PAGE_ROUTES: Routes = {
 /** Forms, presented as sheets. */
 export const SHEET_ROUTES: Routes = {
   // Accounts and transactions
+  BalanceAdjustment: BalanceAdjustmentScreen,
   AccountForm: AccountFormScreen,
   TransactionForm: TransactionFormScreen,
 

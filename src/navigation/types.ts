@@ -31,6 +31,7 @@ export type StackParams = {
   // Accounts and transactions
   AccountDetail: { id: string };
   AccountForm: RecordFormParams<'accounts'> | undefined;
+  BalanceAdjustment: { accountId: string };
   TransactionForm: RecordFormParams<'transactions'> | undefined;
   FilteredTransactions: {
     title: string;

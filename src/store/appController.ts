@@ -5,6 +5,7 @@ import { startBackgroundTasks } from './backgroundTasks';
 import { openUserSession, type UserSession } from './userSession';
 import { migrateStorage } from '../database/migrations';
 import { OUTBOX_SCOPE_NAME } from '../database/outbox';
+import { RECEIPT_QUEUE_SCOPE_NAME } from '../database/receiptQueue';
 import { CACHE_SCOPE_NAME, eraseRecordCache } from '../database/recordCache';
 import { createDeviceScope, createUserScope, type StorageScope } from '../database/storage';
 import { TaskQueue } from '../database/taskQueue';
@@ -20,6 +21,7 @@ import {
 import { removeBiometricFlag } from '../services/privateSpace/biometricFlag';
 import { LiveUpdates } from '../services/sync/liveUpdates';
 
+const UNSENT_SCOPE_NAMES = [OUTBOX_SCOPE_NAME, RECEIPT_QUEUE_SCOPE_NAME];
 const APPEARANCE_KEY = 'appearance';
 const appearanceSchema = z.enum(['system', 'light', 'dark']);
 
@@ -33,6 +35,7 @@ export interface AppOptions {
   device: Device;
   apiUrl: string;
   onWriteRejected: (error: ApiError) => void;
+  onReceiptRejected: (error: ApiError) => void;
   /** The server ended the session, as after a sign-out from another device. */
   onSessionEnded: (error: ApiError) => void;
 }
@@ -128,6 +131,7 @@ export class AppController {
       live: new LiveUpdates(this.options.apiUrl, credentials.token),
       generateId: () => this.device.generateId(),
       onWriteRejected: this.options.onWriteRejected,
+      onReceiptRejected: this.options.onReceiptRejected,
     });
     this.store.setState({ session });
     this.stopBackgroundTasks = startBackgroundTasks(session, this.device);
@@ -151,8 +155,12 @@ export class AppController {
       try {
         // The cache goes first and on its own, so that an interruption leaves no partial cache.
         await eraseRecordCache(scope.createChild(CACHE_SCOPE_NAME));
-        await scope.clear((key) => keepsOutbox && key.startsWith(`${OUTBOX_SCOPE_NAME}/`));
+        await scope.clear(
+          (key) => keepsOutbox && UNSENT_SCOPE_NAMES.some((name) => key.startsWith(`${name}/`)),
+        );
         await removeBiometricFlag(this.device.secureStorage, session.credentials.uid);
+        await session.receipts.files.removeDownloads();
+        if (!keepsOutbox) await session.receipts.files.removeOriginals();
       } finally {
         // If the app dies earlier, the next start receives a 401 and erases the rest.
         await removeCredentials(this.device.secureStorage);

@@ -1,6 +1,7 @@
 import { differenceInMilliseconds, startOfTomorrow } from 'date-fns';
 
 import { lockOnBackground, lockOnPinChange } from './privateSpaceTasks';
+import { removeUnusedReceiptFiles } from './receiptCleanup';
 import { selectCompleteLedger, selectCurrencyPair } from './selectors';
 import type { UserSession } from './userSession';
 import type { UserState } from './userState';
@@ -24,6 +25,7 @@ const BACKGROUND_TASKS: BackgroundTask[] = [
   receiveLiveUpdates,
   keepRatesCurrent,
   removeExportedFiles,
+  sendReceipts,
 ];
 
 export function startBackgroundTasks(session: UserSession, device: Device): Unsubscribe {
@@ -103,13 +105,30 @@ function receiveLiveUpdates({ live, sync }: UserSession, device: Device): Unsubs
   return unsubscribe;
 }
 
+function sendReceipts(session: UserSession, device: Device): Unsubscribe {
+  const send = (): void => void session.receipts.sender.send();
+  // A file that cannot be removed now is removed at the next start.
+  removeUnusedReceiptFiles(session).catch(() => undefined);
+  return combineSubscriptions([
+    runOnResume(device, send),
+    session.store.subscribe((state, previous) => {
+      const hasChanged = state.cache !== previous.cache || state.outbox !== previous.outbox;
+      if (hasChanged || hasSyncRecovered(state, previous)) send();
+    }),
+  ]);
+}
+
+function hasSyncRecovered(state: UserState, previous: UserState): boolean {
+  return previous.syncFailure !== null && state.syncFailure === null;
+}
+
 function keepRatesCurrent(session: UserSession, device: Device): Unsubscribe {
   const serializeRequirement = (state: UserState): string =>
     JSON.stringify(selectRateRequirement(state));
   return combineSubscriptions([
     runOnResume(device, () => void refreshRates(session)),
     session.store.subscribe((state, previous) => {
-      const hasRecovered = previous.syncFailure !== null && state.syncFailure === null;
+      const hasRecovered = hasSyncRecovered(state, previous);
       if (hasRecovered || serializeRequirement(previous) !== serializeRequirement(state))
         void refreshRates(session);
     }),

@@ -10,12 +10,14 @@ import {
   type KeyValueStorage,
   type StorageScope,
 } from '../database/storage';
+import type { Device } from '../device/types';
 import { toDateString } from '../domain/dates';
 import type { ApiClient, ApiError } from '../services/api/client';
 import type { Credentials } from '../services/auth';
 import { PinAttempts } from '../services/privateSpace/pinAttempts';
 import { PrivateSpace, type PrivateSpaceOptions } from '../services/privateSpace/privateSpace';
 import { RateService } from '../services/rates';
+import { openReceipts, type Receipts } from '../services/receipts/openReceipts';
 import type { LiveUpdates } from '../services/sync/liveUpdates';
 import { SyncEngine } from '../services/sync/syncEngine';
 
@@ -29,6 +31,7 @@ export interface UserSession {
   live: LiveUpdates;
   rates: RateService;
   drafts: Drafts;
+  receipts: Receipts;
   privateSpace: PrivateSpace;
   close(): void;
 }
@@ -36,11 +39,12 @@ export interface UserSession {
 export interface UserSessionOptions {
   credentials: Credentials;
   storage: KeyValueStorage;
-  device: PrivateSpaceOptions['device'];
+  device: PrivateSpaceOptions['device'] & Pick<Device, 'openFileStore'>;
   api: ApiClient;
   live: LiveUpdates;
   generateId: () => string;
   onWriteRejected: (error: ApiError) => void;
+  onReceiptRejected: (error: ApiError) => void;
 }
 
 /** Reads the user's stored data. It sends no request; see startBackgroundTasks. */
@@ -52,6 +56,7 @@ export async function openUserSession({
   live,
   generateId,
   onWriteRejected,
+  onReceiptRejected,
 }: UserSessionOptions): Promise<UserSession> {
   const scope = createUserScope(storage, credentials.uid);
   const publishState = (state: Partial<UserState>): void => store.setState(state);
@@ -73,7 +78,18 @@ export async function openUserSession({
     onChange: publishState,
     onConfirmed: (clientRequestIds) => drafts.removeSaved(clientRequestIds),
     onRejected: onWriteRejected,
-    onReset: () => drafts.clear(),
+    onReset: async () => {
+      await drafts.clear();
+      await receipts.clear();
+    },
+  });
+  const receipts: Receipts = await openReceipts({
+    uid: credentials.uid,
+    scope,
+    device,
+    api,
+    sync,
+    onRejected: onReceiptRejected,
   });
 
   const privateSpace = new PrivateSpace({
@@ -94,8 +110,21 @@ export async function openUserSession({
 
   const close = (): void => {
     privateSpace.close();
+    receipts.close();
     sync.close();
     scope.close();
   };
-  return { credentials, store, api, scope, sync, live, rates, drafts, privateSpace, close };
+  return {
+    credentials,
+    store,
+    api,
+    scope,
+    sync,
+    live,
+    rates,
+    drafts,
+    receipts,
+    privateSpace,
+    close,
+  };
 }

@@ -1,5 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
+import { createMemoryFileStores } from './memoryFileStore';
 import { MemoryStorage } from './memoryStorage';
 import type { Device } from '../device/types';
 
@@ -41,6 +42,11 @@ export function createFakeDevice(overrides: Partial<Device> = {}) {
       createCredential: async () => ({ failure: 'cancelled' }) as const,
       getAssertion: async () => ({ failure: 'cancelled' }) as const,
     },
+    photoPicker: {
+      pick: async () => ({ status: 'cancelled' as const }),
+      openSettings: async () => undefined,
+    },
+    openFileStore: createMemoryFileStores(),
     DatePicker: () => null,
     applyAppearance: () => undefined,
     generateId: randomUUID,

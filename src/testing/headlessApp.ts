@@ -86,6 +86,7 @@ export class HeadlessApp {
       apiUrl: this.apiUrl,
       device: this.device,
       onWriteRejected: ({ code }) => this.rejectionCodes.push(code),
+      onReceiptRejected: ({ code }) => this.rejectionCodes.push(code),
       onSessionEnded: ({ code }) => this.sessionEndCodes.push(code),
     });
   }

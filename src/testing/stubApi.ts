@@ -71,7 +71,11 @@ export class StubApi {
 
   private async respond(config: InternalAxiosRequestConfig) {
     const line = `${config.method.toUpperCase()} ${config.url}`;
-    const request = { line, body: JSON.parse(config.data ?? '{}'), params: config.params };
+    const body =
+      config.data instanceof FormData
+        ? Object.fromEntries(config.data as never)
+        : JSON.parse(config.data ?? '{}');
+    const request = { line, body, params: config.params };
     this.requests.push(request);
     const response = { headers: {}, ...(await this.findReply(request)), config };
     if (response.status === null) throw new AxiosError('Network Error');

@@ -6,6 +6,7 @@ import { isIncomeOrSpending } from '../../domain/balances';
 import type { Transaction } from '../../domain/records';
 import { hasHiddenSide } from '../../domain/visibility';
 import { useConversionText } from '../../hooks/useConversionText';
+import { useReceiptQueueEntry } from '../../hooks/useReceipt';
 import { useUserState } from '../../hooks/useUserState';
 import { t } from '../../locales';
 import { spacing } from '../../theme/tokens';
@@ -37,12 +38,15 @@ export const TransactionRow = memo(function TransactionRow({
   const isUpcoming = useUserState((state) => transaction.date > state.today);
   const conversionText = useConversionText(transaction.amountMinor, currency, transaction.date);
   const caption = counterAmountText ?? (showsConversion ? conversionText : undefined);
+  const isReadOnly = hasHiddenSide(transaction);
+  const queueEntry = useReceiptQueueEntry(transaction.id);
+  const receiptChange = isReadOnly ? undefined : queueEntry;
   const isIncome = signedAmountMinor > 0 && isIncomeOrSpending(transaction);
   return (
     <Card
       variant="row"
       testID="transaction-row"
-      onPress={onPress && !hasHiddenSide(transaction) ? () => onPress(transaction) : undefined}
+      onPress={onPress && !isReadOnly ? () => onPress(transaction) : undefined}
     >
       <IconDisc icon={icon} color={iconColor} />
       <Column fill gap="xxs">
@@ -50,7 +54,7 @@ export const TransactionRow = memo(function TransactionRow({
           <Text variant="label" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
-          {transaction.receiptId !== null && (
+          {(receiptChange ?? transaction).receiptId !== null && (
             <View accessible role="img" aria-label={t('transactions.hasReceipt')}>
               <Icon icon="attach" color="textSecondary" size={16} />
             </View>
@@ -59,6 +63,15 @@ export const TransactionRow = memo(function TransactionRow({
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {subtitle}
         </Text>
+        {receiptChange?.receiptId && (
+          <Row>
+            {receiptChange.rejectionCode ? (
+              <Badge label={t('receipts.rejectedBadge')} color="danger" />
+            ) : (
+              <Badge label={t('receipts.pendingBadge')} color="warning" />
+            )}
+          </Row>
+        )}
       </Column>
       <Column align="flex-end" gap="xxs" style={styles.figures}>
         <Amount

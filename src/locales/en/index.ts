@@ -1,3 +1,4 @@
+import { accountDetail } from './accountDetail';
 import { accounts } from './accounts';
 import { auth } from './auth';
 import { budgets } from './budgets';
@@ -15,6 +16,7 @@ import { recurring } from './recurring';
 import { rejectedWrites } from './rejectedWrites';
 import { security } from './security';
 import { reports } from './reports';
+import { receipts } from './receipts';
 import { settings } from './settings';
 import { setup } from './setup';
 import { sync } from './sync';
@@ -23,6 +25,7 @@ import { transactions } from './transactions';
 import { validation } from './validation';
 
 export const en = {
+  accountDetail,
   accounts,
   auth,
   budgets,
@@ -43,6 +46,7 @@ export const en = {
   security,
   reports,
   settings,
+  receipts,
   setup,
   sync,
   transactions,

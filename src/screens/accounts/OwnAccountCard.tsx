@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { AccountBadges } from './AccountBadges';
 import { AccountCard } from '../../components/AccountCard';
-import { Badge, PendingBadge } from '../../components/Badge';
 import type { AccountWithBalance } from '../../domain/accounts';
 import { useConversionText } from '../../hooks/useConversionText';
 import { useProfile } from '../../hooks/useUserState';
@@ -21,11 +21,7 @@ export function OwnAccountCard({ account, balanceMinor }: AccountWithBalance): R
       caption={isHomeAccount ? conversionText : debtText}
       onPress={() => navigation.navigate('AccountDetail', { id: account.id })}
     >
-      {account.shared && <Badge label={t('accounts.sharedBadge')} color="homeCurrency" />}
-      {account.private && (
-        <Badge label={t('accounts.privateBadge')} color="accent" icon="lock-open-outline" />
-      )}
-      <PendingBadge recordId={account.id} />
+      <AccountBadges account={account} />
     </AccountCard>
   );
 }

@@ -9,6 +9,9 @@ import { usesPrivateAccount } from '../../components/entry/entryValues';
 import { useConfirmExchange } from '../../components/entry/useConfirmExchange';
 import { useEntryContext } from '../../components/entry/useEntryContext';
 import { DateField } from '../../components/fields/DateField';
+import { FieldError } from '../../components/fields/FieldFrame';
+import { ReceiptField } from '../../components/receipts/ReceiptField';
+import { useReceiptField, useSaveReceipt } from '../../components/receipts/useReceiptField';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { buildDefaultEntry, buildDuplicate } from '../../domain/entryDefaults';
 import { findLoanStatus } from '../../domain/loanStatus';
@@ -45,6 +48,7 @@ export function TransactionFormScreen({
     fixedCurrency: loanId === null ? undefined : (loanStatus?.loan ?? initial).currency,
   };
   const confirmExchange = useConfirmExchange(context, stored);
+  const saveReceipt = useSaveReceipt();
 
   const { form, values, recordId, isNew, remove, ...formActions } = useRecordForm({
     collection: 'transactions',
@@ -55,8 +59,13 @@ export function TransactionFormScreen({
     isPrivate: (entry, completeLedger) =>
       usesPrivateAccount(completeLedger, entry) || usesPrivateAccount(completeLedger, stored),
     confirmSave: (fields) => confirmExchange(fields, fields.date),
+    onQueued: (id): Promise<void> => saveReceipt(id, values.receipt),
   });
   const editor = useFormEditor(form);
+  const receiptField = useReceiptField(recordId, {
+    value: values.receipt,
+    onChange: (receipt) => editor.update({ receipt }),
+  });
 
   const actions = stored && (
     <>
@@ -106,6 +115,7 @@ export function TransactionFormScreen({
         rateDate={values.date}
         isNew={isNew}
         isAdjustment={isAdjustment}
+        noteAccessory={<ReceiptField {...receiptField} />}
         dateField={
           <DateField
             label={t('entry.date')}
@@ -124,6 +134,7 @@ export function TransactionFormScreen({
           />
         )}
       </EntryFormFields>
+      {receiptField.error && <FieldError message={receiptField.error} />}
     </FormSheet>
   );
 }

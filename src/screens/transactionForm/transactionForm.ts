@@ -8,6 +8,7 @@ import {
   type EntryContext,
   type EntryValues,
 } from '../../components/entry/entryValues';
+import type { ReceiptChange } from '../../database/receiptQueue';
 import type { LoanStatus } from '../../domain/loanStatus';
 import type { TransactionFields } from '../../domain/writes';
 import { t } from '../../locales';
@@ -17,6 +18,8 @@ import { toAmountInput } from '../../utils/format';
 export interface TransactionValues extends EntryValues {
   date: string;
   interest: string;
+  /** Null while the receipt is untouched. */
+  receipt: ReceiptChange | null;
 }
 
 const transactionSchema = entrySchema
@@ -51,5 +54,6 @@ export function toTransactionValues(fields: TransactionFields): TransactionValue
     ...toEntryValues(fields),
     date: fields.date,
     interest: toAmountInput(fields.interestMinor),
+    receipt: null,
   };
 }

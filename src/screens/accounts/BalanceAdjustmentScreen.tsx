@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  createAdjustmentSchema,
+  createBalanceSchema,
+  type AdjustmentValues,
+} from './balanceAdjustment';
+import { Amount } from '../../components/Amount';
+import { Divider } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { AmountField } from '../../components/fields/AmountField';
+import { FormSheet } from '../../components/sheets/FormSheet';
+import { getBalances } from '../../domain/balances';
+import type { Account } from '../../domain/records';
+import { subtractKnownAmounts } from '../../domain/valuation';
+import { EMPTY_TRANSACTION_FIELDS } from '../../domain/writes';
+import { useCloseWhen } from '../../hooks/useCloseScreen';
+import { useField } from '../../hooks/useField';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { useLedger, useToday } from '../../hooks/useUserState';
+import { t } from '../../locales';
+import type { ScreenProps } from '../../navigation/types';
+import { createStylesHook } from '../../theme/theme';
+import { radius, spacing } from '../../theme/tokens';
+import type { SignDisplay } from '../../utils/numberFormatter';
+
+export function BalanceAdjustmentScreen({
+  route,
+}: ScreenProps<'BalanceAdjustment'>): ReactElement | null {
+  const account = useLedger().accounts.get(route.params.accountId);
+  useCloseWhen(!account);
+  return account ? <AdjustmentForm account={account} /> : null;
+}
+
+function AdjustmentForm({ account }: { account: Account }): ReactElement {
+  const { id: accountId, currency, isLiability } = account;
+  const styles = useStyles();
+  const ledger = useLedger();
+  const today = useToday();
+  const recordedMinor = getBalances(ledger).get(accountId) ?? 0;
+  const { form, values, ...formActions } = useRecordForm<'transactions', AdjustmentValues>({
+    collection: 'transactions',
+    params: { preset: { accountId } },
+    defaultFields: {
+      ...EMPTY_TRANSACTION_FIELDS,
+      type: 'expense',
+      accountId,
+      amountMinor: 0,
+      currency,
+      date: today,
+    },
+    toValues: () => ({
+      balance: '',
+      isBalanceNegative: isLiability ? recordedMinor > 0 : recordedMinor < 0,
+    }),
+    schema: createAdjustmentSchema(ledger, account, today),
+    isPrivate: () => account.private,
+  });
+  const realMinor = createBalanceSchema(account).safeParse(values).data ?? null;
+
+  return (
+    <FormSheet title={t('accountDetail.adjustment.title')} formActions={formActions}>
+      <Text variant="accountName">{account.name}</Text>
+      <AmountField
+        {...useField(form, 'balance')}
+        label={t(`accountDetail.adjustment.${isLiability ? 'realAmountOwed' : 'realBalance'}`)}
+        icon="cash-outline"
+        currency={currency}
+        sign={useField(form, 'isBalanceNegative')}
+        autoFocus
+      />
+      <View style={styles.figures}>
+        <FigureRow name="recordedBalance" amountMinor={recordedMinor} currency={currency} />
+        <FigureRow name="newBalance" amountMinor={realMinor} currency={currency} />
+        <Divider />
+        <FigureRow
+          name="difference"
+          amountMinor={subtractKnownAmounts(realMinor, recordedMinor)}
+          currency={currency}
+          signDisplay="always"
+        />
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {t('accountDetail.adjustment.explanation')}
+      </Text>
+    </FormSheet>
+  );
+}
+
+interface FigureRowProps {
+  name: 'recordedBalance' | 'newBalance' | 'difference';
+  /** Null while the field holds no amount. */
+  amountMinor: number | null;
+  currency: string;
+  signDisplay?: SignDisplay;
+}
+
+function FigureRow({ name, amountMinor, ...amountProps }: FigureRowProps): ReactElement {
+  return (
+    <Row testID={name} style={useStyles().figureRow}>
+      <Column fill>
+        <Text color="textSecondary">{t(`accountDetail.adjustment.${name}`)}</Text>
+      </Column>
+      {amountMinor === null ? (
+        <Text color="textSecondary">–</Text>
+      ) : (
+        <Amount amountMinor={amountMinor} {...amountProps} />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  figures: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  figureRow: { minHeight: spacing.xl },
+}));
