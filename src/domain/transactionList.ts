@@ -13,6 +13,8 @@ export const UNCATEGORIZED_ID = 'uncategorized';
 export interface TransactionFilter {
   /** Matches either side of a transfer. */
   accountId?: string | null;
+  /** Matches any of these accounts. The set must keep its identity between calls. */
+  accountIds?: ReadonlySet<string | null>;
   /** Includes the category's children. */
   categoryId?: string | null;
   currency?: string | null;
@@ -80,6 +82,7 @@ function listMatchesByMonth(
     ledger.categories,
     query ? ledger.payees : null,
     filter.accountId,
+    filter.accountIds,
     filter.categoryId,
     filter.currency,
     filter.type,
@@ -103,6 +106,7 @@ const getPredicate = memoizeByReference(
     categories: Ledger['categories'],
     payees: Ledger['payees'] | null,
     accountId: TransactionFilter['accountId'],
+    accountIds: TransactionFilter['accountIds'],
     categoryId: TransactionFilter['categoryId'],
     currency: TransactionFilter['currency'],
     type: TransactionFilter['type'],
@@ -111,6 +115,9 @@ const getPredicate = memoizeByReference(
     const predicates: TransactionPredicate[] = [];
     if (accountId) {
       predicates.push((row) => row.accountId === accountId || row.toAccountId === accountId);
+    }
+    if (accountIds) {
+      predicates.push((row) => accountIds.has(row.accountId) || accountIds.has(row.toAccountId));
     }
     if (categoryId) predicates.push(createCategoryPredicate(categories, categoryId));
     if (currency) predicates.push((row) => row.currency === currency);

@@ -1,6 +1,4 @@
 import {
-  DarkTheme,
-  DefaultTheme,
   NavigationContainer,
   type InitialState,
   type NavigationContainerRef,
@@ -11,9 +9,9 @@ import { useState, type ComponentType, type ReactElement, type Ref } from 'react
 import { TabNavigator } from './TabNavigator';
 import { PAGE_ROUTES, SHEET_ROUTES, type Routes } from './routes';
 import type { StackParams } from './types';
+import { useNavigationTheme } from './useNavigationTheme';
 import { useSession } from '../context/AppContext';
 import type { Drafts } from '../database/drafts';
-import { useTheme } from '../theme/theme';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -22,19 +20,11 @@ export type NavigationRef = Ref<NavigationContainerRef<StackParams>>;
 /** The screens of a user who has completed Setup. */
 export function MainNavigator({ navigationRef }: { navigationRef: NavigationRef }): ReactElement {
   const { drafts } = useSession();
-  const { isDark, colors } = useTheme();
+  const theme = useNavigationTheme();
   const [initialState] = useState(() => buildInitialState(drafts));
-  const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      initialState={initialState}
-      theme={{
-        ...baseTheme,
-        colors: { ...baseTheme.colors, background: colors.background, primary: colors.accent },
-      }}
-    >
+    <NavigationContainer ref={navigationRef} initialState={initialState} theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {renderScreens(PAGE_ROUTES)}

@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { MainNavigator, type NavigationRef } from './MainNavigator';
+import { ViewerNavigator } from './ViewerNavigator';
 import { ActivityBoundary } from '../components/ActivityBoundary';
 import { SessionContext, useAppState } from '../context/AppContext';
 import { useUserState } from '../hooks/useUserState';
@@ -9,13 +10,13 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { FirstDownloadScreen } from '../screens/setup/FirstDownloadScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { StartFailureScreen } from '../screens/system/StartFailureScreen';
-import { selectProfile } from '../store/selectors';
+import { selectIsViewer, selectProfile } from '../store/selectors';
 
 interface RootViewProps {
   navigationRef: NavigationRef;
 }
 
-/** Chooses between Sign in, the first download, Setup and the app itself. */
+/** Chooses between Sign in, the first download, Setup, the viewer's screens and the app. */
 export function RootView({ navigationRef }: RootViewProps): ReactElement {
   const status = useAppState((state) => state.status);
   const session = useAppState((state) => state.session);
@@ -37,10 +38,14 @@ function SignedInView({ navigationRef }: RootViewProps): ReactElement {
   );
   const hasSynced = useUserState((state) => state.hasSynced);
   const hasProfile = useUserState((state) => selectProfile(state) !== null);
-  if (!hasSynced) return <FirstDownloadScreen />;
+  const isViewer = useUserState(selectIsViewer);
+  const isFamilyLoading = useUserState((state) => !state.familyLinks && !state.familyError);
+  // Without a profile, the family links decide whether Setup is needed.
+  if (!hasSynced || (!hasProfile && isFamilyLoading)) return <FirstDownloadScreen />;
+  const viewWithoutProfile = isViewer ? <ViewerNavigator /> : <SetupScreen />;
   return (
     <QueryClientProvider client={queryClient}>
-      {hasProfile ? <MainNavigator navigationRef={navigationRef} /> : <SetupScreen />}
+      {hasProfile ? <MainNavigator navigationRef={navigationRef} /> : viewWithoutProfile}
     </QueryClientProvider>
   );
 }

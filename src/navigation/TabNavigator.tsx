@@ -7,6 +7,7 @@ import { useUserState } from '../hooks/useUserState';
 import { AccountsScreen } from '../screens/accounts/AccountsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { TransactionsScreen } from '../screens/transactions/TransactionsScreen';
+import { SharedScreen } from '../screens/shared/SharedScreen';
 import { selectVisibleLedger } from '../store/selectors';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -26,6 +27,7 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactElement 
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Accounts" component={AccountsScreen} />
       <Tab.Screen name="Transactions" component={TransactionsScreen} />
+      <Tab.Screen name="Shared" component={SharedScreen} />
     </Tab.Navigator>
   );
 }

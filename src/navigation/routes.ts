@@ -30,6 +30,8 @@ import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TransactionFormScreen } from '../screens/transactionForm/TransactionFormScreen';
 import { FilteredTransactionsScreen } from '../screens/transactions/FilteredTransactionsScreen';
+import { PrivateSpaceScreen } from '../screens/privateSpace/PrivateSpaceScreen';
+import { SharedAccountScreen } from '../screens/shared/SharedAccountScreen';
 
 export type Routes = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
 
@@ -51,8 +53,10 @@ export const PAGE_ROUTES: Routes = {
   RateHistory: RateHistoryScreen,
 
   // Private space
+  PrivateSpace: PrivateSpaceScreen,
 
   // Sharing
+  SharedAccount: SharedAccountScreen,
 
   // Settings
   Settings: SettingsScreen,

@@ -26,6 +26,7 @@ const BACKGROUND_TASKS: BackgroundTask[] = [
   keepRatesCurrent,
   removeExportedFiles,
   sendReceipts,
+  keepFamilyCurrent,
 ];
 
 export function startBackgroundTasks(session: UserSession, device: Device): Unsubscribe {
@@ -132,6 +133,15 @@ function keepRatesCurrent(session: UserSession, device: Device): Unsubscribe {
       if (hasRecovered || serializeRequirement(previous) !== serializeRequirement(state))
         void refreshRates(session);
     }),
+  ]);
+}
+
+function keepFamilyCurrent({ family, live }: UserSession, device: Device): Unsubscribe {
+  const refresh = (): void => void family.refresh();
+  return combineSubscriptions([
+    runOnResume(device, refresh),
+    live.subscribe('connect', refresh),
+    live.subscribe('sharedChanged', refresh),
   ]);
 }
 

@@ -48,6 +48,11 @@ export function selectProfile(state: UserState): Profile | null {
   return selectCompleteLedger(state).profile;
 }
 
+/** Whether the user has an invitation, or views another owner's accounts. */
+export function selectIsViewer({ familyLinks }: UserState): boolean {
+  return familyLinks !== null && familyLinks.invitations.length + familyLinks.owners.length > 0;
+}
+
 /** Null if no PIN is set. */
 export function selectPinHash(state: UserState): string | null {
   return state.cache.profile?.pinHash ?? null;

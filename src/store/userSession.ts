@@ -14,6 +14,7 @@ import type { Device } from '../device/types';
 import { toDateString } from '../domain/dates';
 import type { ApiClient, ApiError } from '../services/api/client';
 import type { Credentials } from '../services/auth';
+import { FamilyService } from '../services/family/familyService';
 import { PinAttempts } from '../services/privateSpace/pinAttempts';
 import { PrivateSpace, type PrivateSpaceOptions } from '../services/privateSpace/privateSpace';
 import { RateService } from '../services/rates';
@@ -32,6 +33,7 @@ export interface UserSession {
   rates: RateService;
   drafts: Drafts;
   receipts: Receipts;
+  family: FamilyService;
   privateSpace: PrivateSpace;
   close(): void;
 }
@@ -61,10 +63,11 @@ export async function openUserSession({
   const scope = createUserScope(storage, credentials.uid);
   const publishState = (state: Partial<UserState>): void => store.setState(state);
 
-  const [cache, outbox, rates] = await Promise.all([
+  const [cache, outbox, rates, family] = await Promise.all([
     RecordCache.open(scope.createChild(CACHE_SCOPE_NAME)),
     Outbox.open(scope.createChild(OUTBOX_SCOPE_NAME)),
     RateService.open(api, scope, publishState),
+    FamilyService.open(api, scope, publishState),
   ]);
   const drafts = await Drafts.open(
     scope.createChild('drafts'),
@@ -103,6 +106,7 @@ export async function openUserSession({
   const store: UserStore = createStore<UserState>(() => ({
     ...sync.getState(),
     ...rates.getState(),
+    ...family.getState(),
     today: toDateString(new Date()),
     isNetworkAvailable: true,
     isUnlocked: false,
@@ -111,6 +115,7 @@ export async function openUserSession({
   const close = (): void => {
     privateSpace.close();
     receipts.close();
+    family.close();
     sync.close();
     scope.close();
   };
@@ -124,6 +129,7 @@ export async function openUserSession({
     rates,
     drafts,
     receipts,
+    family,
     privateSpace,
     close,
   };

@@ -56,6 +56,11 @@ export class StubApi {
     buildPage({}, { nextCursor: params.since ?? FIRST_CURSOR });
   handleWrite: Handler = () => ({ status: 200 });
   handleRates: Handler = () => NO_REPLY;
+  /** Answers the requests for family links and shared records, which `requests` omits. */
+  handleFamily: Handler = () => ({
+    status: 200,
+    data: { members: [], invitations: [], owners: [] },
+  });
 
   constructor() {
     axios.defaults.adapter = (config) => this.respond(config);
@@ -76,8 +81,10 @@ export class StubApi {
         ? Object.fromEntries(config.data as never)
         : JSON.parse(config.data ?? '{}');
     const request = { line, body, params: config.params };
-    this.requests.push(request);
-    const response = { headers: {}, ...(await this.findReply(request)), config };
+    const isFamilyRequest = /^\/(family|shared)/.test(config.url);
+    if (!isFamilyRequest) this.requests.push(request);
+    const reply = await (isFamilyRequest ? this.handleFamily(request) : this.findReply(request));
+    const response = { headers: {}, ...reply, config };
     if (response.status === null) throw new AxiosError('Network Error');
     if (response.status >= 400) throw new AxiosError('Request failed', '', config, null, response);
     return response;

@@ -19,6 +19,7 @@ import { reports } from './reports';
 import { receipts } from './receipts';
 import { settings } from './settings';
 import { setup } from './setup';
+import { shared } from './shared';
 import { sync } from './sync';
 import { exporting, plan } from './tools';
 import { transactions } from './transactions';
@@ -48,6 +49,7 @@ export const en = {
   settings,
   receipts,
   setup,
+  shared,
   sync,
   transactions,
   validation,

@@ -9,7 +9,6 @@ export const privateSpace = {
   emptyTitle: 'Nothing private yet',
   emptyMessage: 'Add a private account, or turn on Private when you edit one you already have.',
   addAccount: 'Add a private account',
-  transactions: 'Transactions',
   noTransactions: 'Transactions on these accounts will appear here.',
   privateSwitch: 'Private',
   privateSwitchHint: 'Hidden until you enter your PIN. Never shared.',

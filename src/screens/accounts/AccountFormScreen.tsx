@@ -11,6 +11,7 @@ import { isAccountInUse } from '../../domain/accountUsage';
 import { ACCOUNT_TYPES, type AccountType } from '../../domain/records';
 import { useField } from '../../hooks/useField';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useRequireUnlock } from '../../hooks/useRequireUnlock';
 import { useProfile, useUserState } from '../../hooks/useUserState';
 import { t } from '../../locales';
 import type { ScreenProps } from '../../navigation/types';
@@ -29,13 +30,20 @@ export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>): ReactE
     defaultFields: buildDefaultAccount(useProfile().hostCurrency),
     toValues: toAccountValues,
     schema: accountFormSchema,
-    isPrivate: (account) => account.private,
+    isPrivate: (account, { accounts }) =>
+      account.private || accounts.get(route.params?.id ?? '')?.private === true,
   });
   const isCurrencyFixed = useUserState((state) =>
     isAccountInUse(selectCompleteLedger(state), recordId),
   );
   const currencyField = useField(form, 'currency');
+  const requireUnlock = useRequireUnlock();
 
+  const changePrivate = async (isPrivate: boolean): Promise<void> => {
+    if (isPrivate && !(await requireUnlock())) return;
+    if (isPrivate) form.setValue('shared', false);
+    form.setValue('private', isPrivate);
+  };
   const changeType = (type: AccountType): void => {
     form.setValue('type', type);
     if (isNew) form.setValue('isLiability', type === 'card');
@@ -71,6 +79,18 @@ export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>): ReactE
         {...useField(form, 'isLiability')}
         label={t('accounts.isLiability')}
         hint={t('accounts.isLiabilityHint')}
+      />
+      <SwitchField
+        {...useField(form, 'shared')}
+        label={t('shared.sharedSwitch')}
+        hint={t('shared.sharedSwitchHint')}
+        disabled={values.private}
+      />
+      <SwitchField
+        {...useField(form, 'private')}
+        label={t('privateSpace.privateSwitch')}
+        hint={t('privateSpace.privateSwitchHint')}
+        onChange={(isOn) => void changePrivate(isOn)}
       />
     </FormSheet>
   );

@@ -9,7 +9,7 @@ import { useRequirePin } from '../../hooks/useRequirePin';
 import { useUserState } from '../../hooks/useUserState';
 import { t } from '../../locales';
 import { deleteAllData, deleteUser } from '../../services/deletion';
-import { selectIsOffline } from '../../store/selectors';
+import { selectIsOffline, selectProfile } from '../../store/selectors';
 import { useTheme } from '../../theme/theme';
 import { showToast } from '../../utils/feedback';
 
@@ -28,6 +28,9 @@ export function DeletionSettings(): ReactElement {
   const confirm = useConfirm();
   const requirePin = useRequirePin();
   const isOffline = useUserState(selectIsOffline);
+  // An invited viewer without a profile has no records to delete.
+  const hasProfile = useUserState(selectProfile) !== null;
+  const targets = DELETION_TARGETS.filter(({ target }) => hasProfile || target === 'account');
   const [pendingTarget, setPendingTarget] = useState<DeletionTarget | null>(null);
 
   const deleteTarget = async (target: DeletionTarget): Promise<void> => {
@@ -53,7 +56,7 @@ export function DeletionSettings(): ReactElement {
 
   return (
     <ListGroup footer={isOffline ? t('settings.deletion.offline') : undefined}>
-      {DELETION_TARGETS.map(({ target, icon }) => (
+      {targets.map(({ target, icon }) => (
         <ListRow
           key={target}
           icon={icon}

@@ -13,6 +13,7 @@ import { useProfile, useUserState } from '../../hooks/useUserState';
 import { t } from '../../locales';
 import type { ScreenProps } from '../../navigation/types';
 import { selectNotSavedCount } from '../../store/outboxSelectors';
+import { PinSettings } from '../privateSpace/PinSettings';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { credentials } = useSession();
@@ -57,6 +58,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onPress={() => navigation.navigate('Payees')}
         />
       </ListGroup>
+
+      <PinSettings />
 
       <AppearanceSettings />
 

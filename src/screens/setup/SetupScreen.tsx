@@ -14,7 +14,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import { t } from '../../locales';
 
-export function SetupScreen(): ReactElement {
+/** `onCancel` is for an invited viewer, who can use the app without a profile. */
+export function SetupScreen({ onCancel }: { onCancel?: () => void }): ReactElement {
   const controller = useAppController();
   const submitWrite = useSubmitWrite();
   const [hostCurrency, setHostCurrency] = useState<string | null>(null);
@@ -77,7 +78,11 @@ export function SetupScreen(): ReactElement {
           onPress={createProfile.run}
         />
       </Card>
-      <Button label={t('sync.signOut')} variant="quiet" onPress={() => void controller.signOut()} />
+      <Button
+        label={t(onCancel ? 'shared.backToShared' : 'sync.signOut')}
+        variant="quiet"
+        onPress={onCancel ?? (() => void controller.signOut())}
+      />
     </StandaloneScreen>
   );
 }
