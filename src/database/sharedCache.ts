@@ -57,10 +57,11 @@ export class SharedCache {
   /** Also erases the records of every owner that `links` does not list. */
   writeLinks(links: FamilyLinks): Promise<void> {
     return this.writes.run(async () => {
-      await this.scope.write(LINKS_KEY, links);
       await this.ledgerScope.clear((key) =>
         links.owners.some(({ ownerUid }) => key.startsWith(`${ownerUid}/`)),
       );
+      if (JSON.stringify(links) !== JSON.stringify(await this.readLinks()))
+        await this.scope.write(LINKS_KEY, links);
     });
   }
 

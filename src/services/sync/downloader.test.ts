@@ -96,7 +96,7 @@ describe('a reset', () => {
       await app.restart();
       await app.sync();
 
-      expect(app.listKeys('owner')).toEqual(['cache/checkpoint']);
+      expect(app.listKeys('owner')).toEqual(['cache/checkpoint', 'shared/links']);
       return hasFailed;
     }));
 
