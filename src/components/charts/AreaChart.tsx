@@ -1,6 +1,7 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useId, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CurveType, LineChart } from 'react-native-gifted-charts';
+import { LinearGradient, Stop } from 'react-native-svg';
 
 import { DragDetector } from './DragDetector';
 import { findNearestIndex, normalizeValues } from './scale';
@@ -94,6 +95,8 @@ interface AreaLineProps {
 
 /** Memoized, so that a drag moves only the marker. */
 const AreaLine = memo(function AreaLine({ pointHeights, width, height, color }: AreaLineProps) {
+  // LineChart's own gradient has a fixed id, which two mounted charts would share.
+  const gradientId = useId();
   // A single point is drawn as a flat line.
   const data = useMemo(
     () =>
@@ -116,10 +119,13 @@ const AreaLine = memo(function AreaLine({ pointHeights, width, height, color }: 
       endSpacing={0}
       thickness={2.5}
       color={color}
-      startFillColor={color}
-      endFillColor={color}
-      startOpacity={0.28}
-      endOpacity={0}
+      areaGradientId={gradientId}
+      areaGradientComponent={() => (
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={color} stopOpacity={0.28} />
+          <Stop offset="1" stopColor={color} stopOpacity={0} />
+        </LinearGradient>
+      )}
       overflowBottom={0}
       xAxisThickness={0}
       yAxisThickness={0}

@@ -20,7 +20,7 @@ export const reports = {
       netIncomeMinor: 'Income minus expense',
       loanPrincipalRepaidMinor: 'Loan principal repaid',
       newLoansMinor: 'New loans',
-      transferCostMinor: 'Cost of transfers',
+      transferCostMinor: 'Cost of transfers (est.)',
       adjustmentsMinor: 'Balance adjustments',
       privateTransfersMinor: 'Moved to or from private accounts',
       fxGainLossMinor: 'Exchange rate moved',
@@ -52,6 +52,7 @@ export const reports = {
   rates: {
     title: 'Exchange rate',
     chart: '1 %{base} in %{quote}',
+    caption: 'Reference rate · %{date}',
     lowest: 'Lowest',
     highest: 'Highest',
     change: 'Change',

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ReportFigure } from './ReportFigure';
 import { useEquivalentText } from './useEquivalentText';
+import { useIsNarrow } from './useIsNarrow';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import {
@@ -13,15 +14,14 @@ import {
 import { useProfile } from '../../hooks/useUserState';
 import { t } from '../../locales';
 
-/** Three columns need this window width at the normal font scale, and amounts below the limit. */
-const MIN_COLUMNS_WIDTH = 360;
-const MAX_COLUMN_AMOUNT_MINOR = 10_000_000_00;
+/** A larger amount does not fit a third of the screen, so the totals become rows. */
+const MAX_COLUMN_AMOUNT_MINOR = 5_000_000_00;
 
 export function MonthlyTotals({ summary }: { summary: MonthSummary }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { income, expense, net } = summary;
   const hasColumns =
-    width / fontScale >= MIN_COLUMNS_WIDTH &&
+    !isNarrow &&
     [income, expense].every(
       ({ hostMinor, homeMinor }) =>
         hostMinor !== null && Math.max(hostMinor, homeMinor ?? 0) < MAX_COLUMN_AMOUNT_MINOR,

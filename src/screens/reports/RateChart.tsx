@@ -33,7 +33,9 @@ export function RateChart({ series }: { series: RateSeries }): ReactElement {
     <Column gap="sm">
       <Column accessible testID="rate">
         <Text variant="caption" color="textSecondary">
-          {selectedPoint ? formatDate(selectedPoint.date, today) : latestDateText}
+          {t('reports.rates.caption', {
+            date: selectedPoint ? formatDate(selectedPoint.date, today) : latestDateText,
+          })}
         </Text>
         <Text
           color="textSecondary"

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { useIsNarrow } from './useIsNarrow';
 import { Card } from '../../components/Card';
 import { IconDisc, type IconProps } from '../../components/Icon';
 import { Column } from '../../components/Layout';
@@ -22,9 +23,10 @@ export function ReportRow({
   onPress,
   children,
 }: ReportRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Card variant="row" onPress={onPress}>
-      <IconDisc icon={icon} color={color} size={40} />
+      {!isNarrow && <IconDisc icon={icon} color={color} size={40} />}
       <Column fill gap="xxs">
         <Text variant="label" numberOfLines={2}>
           {title}

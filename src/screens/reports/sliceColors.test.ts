@@ -11,3 +11,12 @@ test('a repeated colour is replaced by one that no other slice uses', () => {
   const { red, orange, blue } = CATEGORY_COLORS;
   expect(assignSliceColors(slices)).toEqual([red, orange, blue]);
 });
+
+test('"Other" keeps grey when a larger slice is grey too', () => {
+  const colors = assignSliceColors([
+    { category: null, amountMinor: 200 },
+    { category: 'other', amountMinor: 100 },
+  ]);
+
+  expect(colors).toEqual([CATEGORY_COLORS.blue, CATEGORY_COLORS.grey]);
+});

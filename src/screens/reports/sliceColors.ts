@@ -2,7 +2,7 @@ import type { SpendingSlice } from '../../domain/spendingSlices';
 import { CATEGORY_COLORS } from '../../theme/colors';
 import { getCategoryIconStyle } from '../../theme/icons';
 
-/** Gives each slice its category's colour, or an unused one if a larger slice has taken it. */
+/** Gives each slice its category's colour, or an unused one if "Other" or a larger slice has it. */
 export function assignSliceColors(slices: readonly SpendingSlice[]): string[] {
   const preferredColors = slices.map(({ category }) =>
     category === 'other' ? CATEGORY_COLORS.grey : getCategoryIconStyle(category).color,
@@ -10,7 +10,10 @@ export function assignSliceColors(slices: readonly SpendingSlice[]): string[] {
   const unusedColors = Object.values(CATEGORY_COLORS).filter(
     (color) => !preferredColors.includes(color),
   );
-  return preferredColors.map((color, index) =>
-    preferredColors.indexOf(color) === index ? color : unusedColors.shift()!,
-  );
+  const otherIndex = slices.findIndex(({ category }) => category === 'other');
+  return preferredColors.map((color, index) => {
+    const ownerIndex =
+      color === preferredColors[otherIndex] ? otherIndex : preferredColors.indexOf(color);
+    return ownerIndex === index ? color : unusedColors.shift()!;
+  });
 }
