@@ -97,8 +97,13 @@ export function getLoanBalanceOn(status: LoanStatus, date: string): number {
 
 /** Returns the balance that the payment `transactionId` reduces, whether it is recorded or new. */
 export function getBalanceBeforePayment(status: LoanStatus, transactionId: string): number {
-  const payment = status.payments.find(({ transaction }) => transaction.id === transactionId);
+  const payment = findPayment(status, transactionId);
   return payment ? payment.remainingMinor + payment.principalMinor : status.remainingMinor;
+}
+
+/** Returns the interest of the payment `transactionId`, or else that of the next installment. */
+export function getPaymentInterest(status: LoanStatus, transactionId: string | undefined): number {
+  return (findPayment(status, transactionId) ?? status.nextInstallment)?.interestMinor ?? 0;
 }
 
 /** Returns the past payments, followed by the installments that repay the real balance. */
@@ -181,6 +186,13 @@ const getStatus = memoizeByReference((loan: Loan, ...transactions: Transaction[]
     nextInstallment: addDueDates(loan, nextPayments, paidCount)[0] ?? null,
   };
 });
+
+function findPayment(
+  { payments }: LoanStatus,
+  transactionId: string | undefined,
+): RecordedPayment | undefined {
+  return payments.find(({ transaction }) => transaction.id === transactionId);
+}
 
 function splitPayments(
   loan: Loan,

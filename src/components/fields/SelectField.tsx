@@ -23,6 +23,8 @@ export function SelectField({
   ...boxProps
 }: SelectFieldProps): ReactElement {
   const text = valueText ?? placeholder;
+  // A single word would otherwise break in the middle.
+  const lineCount = text.includes(' ') ? 2 : 1;
   return (
     <FieldFrame error={boxProps.error} hint={hint}>
       <Touchable aria-label={`${boxProps.label}: ${text}`} onPress={onPress} disabled={disabled}>
@@ -30,7 +32,7 @@ export function SelectField({
           <Text
             variant="label"
             color={valueText === undefined ? 'textSecondary' : 'text'}
-            numberOfLines={2}
+            numberOfLines={lineCount}
           >
             {text}
           </Text>

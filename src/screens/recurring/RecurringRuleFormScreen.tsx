@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { PauseButton } from './PauseButton';
 import { ScheduleFields } from './ScheduleFields';
 import { buildDefaultRule, createRuleSchema, toRuleValues } from './recurringRuleForm';
-import { IconButton } from '../../components/Button';
 import { EntryFormFields } from '../../components/entry/EntryFormFields';
 import { usesPrivateAccount } from '../../components/entry/entryValues';
 import { useConfirmExchange } from '../../components/entry/useConfirmExchange';
 import { useEntryContext } from '../../components/entry/useEntryContext';
 import { DateField } from '../../components/fields/DateField';
+import { DeleteRecordButton } from '../../components/sheets/DeleteRecordButton';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { useFormEditor } from '../../hooks/useFormEditor';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -41,25 +41,17 @@ export function RecurringRuleFormScreen({
   });
   const editor = useFormEditor(form);
 
-  const deleteRule = (): void =>
-    remove({
-      title: t('recurring.deleteTitle'),
-      message: t('recurring.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    });
   return (
     <FormSheet
       title={t(isNew ? 'recurring.newTitle' : 'recurring.editTitle')}
       formActions={formActions}
       actions={
         !isNew && (
-          <IconButton
-            icon="trash-outline"
-            label={t('common.delete')}
-            color="danger"
-            fill={null}
+          <DeleteRecordButton
+            title={t('recurring.deleteTitle')}
+            message={t('recurring.deleteMessage')}
+            remove={remove}
             disabled={formActions.isBusy}
-            onPress={deleteRule}
           />
         )
       }

@@ -12,9 +12,10 @@ import { DateField } from '../../components/fields/DateField';
 import { FieldError } from '../../components/fields/FieldFrame';
 import { ReceiptField } from '../../components/receipts/ReceiptField';
 import { useReceiptField, useSaveReceipt } from '../../components/receipts/useReceiptField';
+import { DeleteRecordButton } from '../../components/sheets/DeleteRecordButton';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { buildDefaultEntry, buildDuplicate } from '../../domain/entryDefaults';
-import { findLoanStatus } from '../../domain/loanStatus';
+import { findLoanStatus, getPaymentInterest } from '../../domain/loanStatus';
 import { EMPTY_TRANSACTION_FIELDS, findFields } from '../../domain/writes';
 import { useFormEditor } from '../../hooks/useFormEditor';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -54,7 +55,8 @@ export function TransactionFormScreen({
     collection: 'transactions',
     params,
     defaultFields,
-    toValues: toTransactionValues,
+    toValues: (fields) =>
+      toTransactionValues(fields, loanStatus && getPaymentInterest(loanStatus, params?.id)),
     schema: createTransactionSchema(context, installmentLoanStatus),
     isPrivate: (entry, completeLedger) =>
       usesPrivateAccount(completeLedger, entry) || usesPrivateAccount(completeLedger, stored),
@@ -80,19 +82,11 @@ export function TransactionFormScreen({
           }
         />
       )}
-      <IconButton
-        icon="trash-outline"
-        label={t('common.delete')}
-        color="danger"
-        fill={null}
+      <DeleteRecordButton
+        title={t('entry.deleteTitle')}
+        message={t('entry.deleteMessage')}
+        remove={remove}
         disabled={formActions.isBusy}
-        onPress={() =>
-          remove({
-            title: t('entry.deleteTitle'),
-            message: t('entry.deleteMessage'),
-            confirmLabel: t('common.delete'),
-          })
-        }
       />
     </>
   );

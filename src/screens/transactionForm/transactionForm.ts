@@ -49,11 +49,15 @@ export function createTransactionSchema(
     }));
 }
 
-export function toTransactionValues(fields: TransactionFields): TransactionValues {
+/** `calculatedInterestMinor` fills the interest field of a payment that stores none. */
+export function toTransactionValues(
+  fields: TransactionFields,
+  calculatedInterestMinor = 0,
+): TransactionValues {
   return {
     ...toEntryValues(fields),
     date: fields.date,
-    interest: toAmountInput(fields.interestMinor),
     receipt: null,
+    interest: toAmountInput(fields.interestMinor ?? calculatedInterestMinor),
   };
 }
