@@ -1,4 +1,5 @@
-import { API_PORT } from './support/addresses';
+import { API_URL } from './support/addresses';
+import { getToday } from './support/api';
 import { expect, test } from './support/app';
 
 let account;
@@ -23,15 +24,16 @@ test('acceptance 4: three quick taps on Save store one transaction', async ({
 }) => {
   await openNewForm(app, user);
   await app.fill('Amount', '12.5');
-  const reply = Promise.withResolvers();
-  await page.route(`**/localhost:${API_PORT}/**/transactions**`, async (route) => {
-    await reply.promise;
+  let releaseRequest;
+  const released = new Promise((resolve) => (releaseRequest = resolve));
+  await page.route(`${API_URL}/transactions`, async (route) => {
+    await released;
     await route.continue();
   });
 
   await app.getButton('Save').click({ clickCount: 3 });
   await expect(app.getButton('Save')).toBeDisabled();
-  reply.resolve(undefined);
+  releaseRequest();
 
   await expect(app.getButton('Save')).toBeHidden();
   expect(await listTransactions(user)).toMatchObject([{ amountMinor: 12_50 }]);
@@ -166,4 +168,92 @@ test('an expense saved offline arrives once', async ({ app, user, page }) => {
   await app.goOnline();
 
   await expect.poll(() => listTransactions(user)).toMatchObject([{ amountMinor: 8_00 }]);
+});
+
+test('a category and an account are added from their pickers without losing the form', async ({
+  app,
+  user,
+}) => {
+  await openNewForm(app, user);
+  await app.fill('Amount', '30');
+
+  await app.tap(/^Category:/);
+  await app.tap('New category');
+  await app.fill('Name', 'Books');
+  await app.tap('Save');
+  await expect(app.getSheet('New category')).toBeHidden();
+  await app.tap(/^Account:/);
+  await app.tap('New account');
+  await app.fill('Name', 'Wallet');
+  await app.tap('Save');
+  await expect(app.getSheet('New account')).toBeHidden();
+
+  await expect(app.getButton('Category: Books')).toBeVisible();
+  await expect(app.getButton('Account: Wallet')).toBeVisible();
+  await expect(app.getField('Amount')).toHaveValue('30');
+});
+
+test.describe('an existing transaction', () => {
+  test.beforeEach(async ({ app, user }) => {
+    await user.createTransaction(account, { payeeName: 'Bakery', date: '2024-03-05' });
+    await app.open(user);
+    await app.openTab('Transactions');
+    await app.tap(/^Bakery/);
+  });
+
+  test('is edited', async ({ app, user }) => {
+    await app.fill('Amount', '14');
+    await app.save();
+
+    expect(await listTransactions(user)).toMatchObject([
+      { amountMinor: 14_00, date: '2024-03-05' },
+    ]);
+  });
+
+  test('is duplicated to today', async ({ app, user }) => {
+    await app.tap('Duplicate');
+    await expect(app.getSheet('New transaction')).toBeVisible();
+    await app.save();
+
+    const rows = (await listTransactions(user)).map((row) => [row.date, row.amountMinor]);
+    expect(rows.sort()).toEqual([
+      ['2024-03-05', 12_50],
+      [getToday(), 12_50],
+    ]);
+  });
+
+  test('is deleted after a confirmation', async ({ app, user }) => {
+    await app.tap('Delete');
+    await app.answerDialog('Delete');
+
+    await expect(app.getSheet('Edit transaction')).toBeHidden();
+    expect(await listTransactions(user)).toEqual([]);
+  });
+});
+
+test('a loan payment keeps its type, and shows the principal part', async ({ app, user, page }) => {
+  const loan = await user.createRecord('loans', {
+    name: 'Car loan',
+    currency: 'EUR',
+    principalMinor: 12_000_00,
+    annualRatePct: '12',
+    termMonths: 12,
+    startDate: getToday(),
+    accountId: account.id,
+  });
+  await user.createTransaction(account, {
+    amountMinor: 500_00,
+    loanId: loan.id,
+  });
+  await app.open(user);
+  await app.openTab('Transactions');
+  await app.tap(/^Car loan/);
+  await expect(app.getField('Interest')).toHaveValue('120.00');
+
+  await app.fill('Interest', '130');
+
+  await expect(app.getText('370.00 EUR of this payment repays the loan.')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Income' })).toBeHidden();
+  await app.save();
+  expect(await listTransactions(user)).toMatchObject([{ interestMinor: 130_00, loanId: loan.id }]);
 });
