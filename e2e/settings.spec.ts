@@ -21,7 +21,9 @@ test('acceptance 7: adding a home currency changes no balance and shows the home
   const before = await user.sync();
   await openSettings(app, user, 'Currencies');
 
-  await expect(app.getButton(/^Host currency:/)).toBeDisabled();
+  await expect(
+    app.getText('Your records use EUR, so it cannot be changed or removed.'),
+  ).toBeVisible();
   await app.choose('Home currency', 'Philippine');
   await expect(app.getButton('Swap host and home')).toBeEnabled();
   await returnHome(app);
@@ -42,7 +44,7 @@ test('swapping currencies shows net worth in the other one', async ({ app, user 
   await openSettings(app, user, 'Currencies');
 
   await app.tap('Swap host and home');
-  await expect(app.getButton(/^Host currency: .*PHP$/)).toBeVisible();
+  await expect(app.page.getByLabel('Host currency: Philippine Peso')).toBeVisible();
   await returnHome(app);
 
   await expect(app.getText('30,000.00 PHP')).toBeVisible();
@@ -175,3 +177,23 @@ test('Delete account removes the login and returns to Sign in', async ({ app, us
     accounts: [],
   });
 });
+
+for (const action of ['Delete all data', 'Delete account']) {
+  test(`${action} deletes nothing without the current PIN`, async ({ app, user }) => {
+    await user.request('PUT', '/profile/pin', {
+      pinHash: 'a'.repeat(64),
+      pinSalt: 'b'.repeat(32),
+      pinLength: 4,
+    });
+    await user.createAccount();
+    await openSettings(app, user);
+
+    await app.tap(action);
+    await app.answerDialog(action);
+    await expect(app.getText('Confirm it’s you')).toBeVisible();
+    await app.tap('Back');
+
+    await expect(app.getButton(action)).toBeEnabled();
+    expect((await user.sync()).accounts).toHaveLength(1);
+  });
+}

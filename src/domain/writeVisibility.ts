@@ -18,7 +18,6 @@ export function createPublicWriteFilter(
   writes: readonly Write[],
 ): (write: Write) => boolean {
   const recordWrites = writes.filter((write) => write.action !== 'saveProfile');
-  const visibleLedger = getVisibleLedger(ledger, false);
   const publicAccountIds = collectPublicAccountIds(cache, recordWrites);
   const transactions = findTransactions(
     ledger.transactionsByMonth,
@@ -48,7 +47,7 @@ export function createPublicWriteFilter(
       case 'accounts':
         return publicAccountIds.has(write.id);
       case 'payees':
-        return visibleLedger.payees.has(write.id);
+        return getVisibleLedger(ledger, false).payees.has(write.id);
       case 'transactions':
         return usesPublicAccounts(transactions.get(write.id), ...listVersions(write));
       case 'recurringRules':
@@ -58,7 +57,7 @@ export function createPublicWriteFilter(
         );
       case 'loans':
         return (
-          (visibleLedger.loans.has(write.id) ||
+          (getVisibleLedger(ledger, false).loans.has(write.id) ||
             (write.action === 'create' && !ledger.loans.has(write.id))) &&
           usesPublicAccounts(...listVersions(write)) &&
           !hasPrivatePayment(write.id)

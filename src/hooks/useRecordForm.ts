@@ -22,6 +22,7 @@ import type { Ledger } from '../domain/ledger';
 import type { Collection } from '../domain/records';
 import { findFields, pickChangedFields, type Fields, type Write } from '../domain/writes';
 import type { RecordFormParams } from '../navigation/types';
+import { selectIsEntryPrivate } from '../store/outboxSelectors';
 import { selectCompleteLedger } from '../store/selectors';
 import { playHaptic } from '../utils/feedback';
 
@@ -98,7 +99,9 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
   const values = useWatch({ control: form.control }) as Values;
   useRecordActivity(values);
   const isPrivate = useUserState(
-    (state) => options.isPrivate?.(values, selectCompleteLedger(state)) ?? false,
+    (state) =>
+      options.isPrivate?.(values, selectCompleteLedger(state)) ||
+      selectIsEntryPrivate(state, params.rejectedSequence),
   );
   const isUnlocked = useUserState((state) => state.isUnlocked);
 

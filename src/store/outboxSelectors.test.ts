@@ -1,4 +1,4 @@
-import { selectNotSavedCount, selectWaitingCount } from './outboxSelectors';
+import { selectIsEntryPrivate, selectNotSavedCount, selectWaitingCount } from './outboxSelectors';
 import type { UserState } from './userState';
 import { toFields } from '../domain/writes';
 import {
@@ -138,4 +138,16 @@ test('the waiting count leaves out private and accepted entries', () => {
   expect(
     selectWaitingCount(buildState(writes, { acceptedRequestIds: new Set(['request-0']) }, null)),
   ).toBe(1);
+});
+
+test.each([
+  [0, false],
+  [1, true],
+  [undefined, false],
+])('while unlocked, the entry with sequence %s is private: %s', (sequence, expected) => {
+  const writes = [main, missing].map((account) =>
+    buildCreation('transactions', buildTransaction(account)),
+  );
+
+  expect(selectIsEntryPrivate(buildState(writes, { isUnlocked: true }), sequence)).toBe(expected);
 });

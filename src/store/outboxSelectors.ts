@@ -32,6 +32,15 @@ export function selectVisibleOutbox(state: UserState): readonly OutboxEntry[] {
     : state.outbox;
 }
 
+/** Whether locking hides the entry `sequence`, and so must close a form that shows its content. */
+export function selectIsEntryPrivate(state: UserState, sequence: number | undefined): boolean {
+  const hasSequence = (entry: OutboxEntry): boolean => entry.sequence === sequence;
+  return (
+    state.outbox.some(hasSequence) &&
+    !selectVisibleOutbox({ ...state, isUnlocked: false }).some(hasSequence)
+  );
+}
+
 export function selectRejectedEntries(state: UserState): readonly OutboxEntry[] {
   return filterRejectedEntries(selectVisibleOutbox(state));
 }

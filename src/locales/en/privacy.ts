@@ -6,7 +6,7 @@ export const privacy = {
   },
   server: {
     title: 'On the server',
-    body: 'Your e-mail address, your records and receipts, the addresses of family you invite, your devices’ names and the public half of each passkey. Data is encrypted on its way there, but not end to end: whoever runs the server can read it. Receipts are stored without their location.',
+    body: 'Your e-mail address, your records and receipts, the addresses of family you invite, your devices’ names and the public half of each passkey. Receipts are stored without their location. Sign-in attempts are counted against a hash of your IP address.\n\nData is encrypted on its way there, but not end to end: whoever runs the server can read it.',
   },
   device: {
     title: 'On this device',

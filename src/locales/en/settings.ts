@@ -5,15 +5,14 @@ export const settings = {
   security: 'Security',
   data: 'Your data',
   appearance: 'Appearance',
-  appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
   rateCredit:
     'Exchange rates come from Banca d’Italia. They are indicative: your bank or transfer service will use its own.',
   version: 'Two Shores %{version}',
   currencies: {
     title: 'Currencies',
     addHome: 'Add a home currency',
-    inUse: 'Your records use %{currency}, so it stays. You can still swap host and home.',
-    inUseAlone: 'Your records use %{currency}, so it stays.',
+    inUse: 'Your records use %{currency}, so it cannot be changed or removed.',
     addHint: 'Where your family is. Adding it changes none of your records.',
     swap: 'Swap host and home',
     swapHint: 'Net worth and reports are shown in the host currency. Swapping changes no record.',
