@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { createBudgetSchema, toBudgetValues } from './budgetForm';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { AmountField } from '../../components/fields/AmountField';
 import { CategoryField } from '../../components/fields/CategoryField';
 import { FieldFrame } from '../../components/fields/FieldFrame';
 import { ProfileCurrencyControl } from '../../components/fields/ProfileCurrencyControl';
+import { DeleteRecordButton } from '../../components/sheets/DeleteRecordButton';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { getMonth } from '../../domain/dates';
 import { useField } from '../../hooks/useField';
@@ -48,12 +49,6 @@ export function BudgetFormScreen({ route, navigation }: ScreenProps<'BudgetForm'
       onChange={(scope) => form.setValue('month', scope === EVERY_MONTH ? null : scope)}
     />
   );
-  const deleteBudget = (): void =>
-    remove({
-      title: t('budgets.deleteTitle'),
-      message: t('budgets.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    });
   const addOverride = (): void =>
     navigation.replace('BudgetForm', {
       month,
@@ -66,13 +61,11 @@ export function BudgetFormScreen({ route, navigation }: ScreenProps<'BudgetForm'
       formActions={formActions}
       actions={
         !isNew && (
-          <IconButton
-            icon="trash-outline"
-            label={t('common.delete')}
-            color="danger"
-            fill={null}
+          <DeleteRecordButton
+            title={t('budgets.deleteTitle')}
+            message={t('budgets.deleteMessage')}
+            remove={remove}
             disabled={formActions.isBusy}
-            onPress={deleteBudget}
           />
         )
       }

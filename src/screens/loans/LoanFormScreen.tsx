@@ -8,7 +8,6 @@ import {
   priorCountSchema,
   toLoanValues,
 } from './loanForm';
-import { IconButton } from '../../components/Button';
 import { AccountField } from '../../components/fields/AccountField';
 import { AmountField } from '../../components/fields/AmountField';
 import { DateField } from '../../components/fields/DateField';
@@ -16,6 +15,7 @@ import { FieldRow } from '../../components/fields/FieldRow';
 import { ProfileCurrencyControl } from '../../components/fields/ProfileCurrencyControl';
 import { SwitchField } from '../../components/fields/SwitchField';
 import { TextField } from '../../components/fields/TextField';
+import { DeleteRecordButton } from '../../components/sheets/DeleteRecordButton';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { findLoanStatus } from '../../domain/loanStatus';
 import { getScheduledBalance } from '../../domain/loans';
@@ -52,12 +52,6 @@ export function LoanFormScreen({ route }: ScreenProps<'LoanForm'>): ReactElement
     form.setValue('currency', newCurrency);
     form.setValue('accountId', buildDefaultLoan(ledger, newCurrency, today).accountId);
   };
-  const deleteLoan = (): void =>
-    remove({
-      title: t('loans.deleteTitle'),
-      message: t('loans.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    });
 
   return (
     <FormSheet
@@ -65,13 +59,11 @@ export function LoanFormScreen({ route }: ScreenProps<'LoanForm'>): ReactElement
       formActions={formActions}
       actions={
         !isNew && (
-          <IconButton
-            icon="trash-outline"
-            label={t('common.delete')}
-            color="danger"
-            fill={null}
+          <DeleteRecordButton
+            title={t('loans.deleteTitle')}
+            message={t('loans.deleteMessage')}
+            remove={remove}
             disabled={formActions.isBusy}
-            onPress={deleteLoan}
           />
         )
       }
