@@ -15,7 +15,7 @@ from twoshores import create_app
 from twoshores.auth.sessions import create_session
 from twoshores.extensions import db
 
-FIXTURE_REVISION = "0005"
+FIXTURE_REVISION = "0001"
 FIXTURE_PATH = Path(__file__).parent / "fixtures" / "first_release.sql"
 OWNER_UID = "00000000-0000-4000-8000-000000000001"
 

@@ -9,6 +9,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from twoshores import health
 from twoshores.auth import routes as auth_routes
 from twoshores.config import Settings, build_flask_config, load_settings
+from twoshores.connections import commit_read_transaction
 from twoshores.deletion import routes as deletion_routes
 from twoshores.errors import register_error_handlers
 from twoshores.extensions import MIGRATIONS_DIRECTORY, compress, db, migrate
@@ -68,6 +69,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     register_error_handlers(app)
     app.spec_processor(partial(complete_document, app))
     app.after_request(add_security_headers)
+    app.after_request(commit_read_transaction)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     app.cli.add_command(jobs_cli)

@@ -39,7 +39,7 @@ class Settings(BaseSettings):
     rates_feed_url: HttpUrl = HttpUrl(
         "https://tassidicambio.bancaditalia.it/terzevalute-wf-web/rest/v1.0/dailyRates"
     )
-    socketio_message_queue: str | None = None
+    socketio_message_queue: str | None = Field(default=None, repr=False)
 
     passkey_ios_app_id: str | None = None
     """The team id and the bundle id, joined by a dot."""
@@ -67,7 +67,6 @@ def get_settings() -> Settings:
 def build_flask_config(settings: Settings) -> dict[str, Any]:
     return {
         "SETTINGS": settings,
-        "SECRET_KEY": settings.secret_key,
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": parse_database_url(settings.database_url),
         "SQLALCHEMY_ENGINE_OPTIONS": {

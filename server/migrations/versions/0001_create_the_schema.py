@@ -9,10 +9,48 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "backfill_days",
+        sa.Column("rate_date", sa.Date(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_complete", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("rate_date", name=op.f("pk_backfill_days")),
+    )
+    op.create_table(
+        "client_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_client_requests")),
+    )
+    op.create_index(
+        op.f("ix_client_requests_key_created_at"),
+        "client_requests",
+        ["key", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "currencies",
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("countries", sa.ARRAY(sa.Text()), server_default="{}", nullable=False),
         sa.PrimaryKeyConstraint("code", name=op.f("pk_currencies")),
+    )
+    op.create_table(
+        "email_codes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_sent", sa.Boolean(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+    )
+    op.create_index(
+        op.f("ix_email_codes_email_created_at"),
+        "email_codes",
+        ["email", "created_at"],
+        unique=False,
     )
     op.create_table(
         "users",
@@ -100,6 +138,95 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("currency", "rate_date", name=op.f("pk_daily_rates")),
     )
+    op.create_table(
+        "family_links",
+        sa.Column("owner_uid", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("viewer_uid", sa.Uuid(), nullable=True),
+        sa.Column("invite_email", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status <> 'active' OR viewer_uid IS NOT NULL",
+            name=op.f("ck_family_links_active_has_viewer"),
+        ),
+        sa.CheckConstraint(
+            "status IN ('pending', 'active', 'revoked')", name=op.f("ck_family_links_known_status")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_uid"], ["users.uid"], name=op.f("fk_family_links_owner_uid"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["viewer_uid"],
+            ["users.uid"],
+            name=op.f("fk_family_links_viewer_uid"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_family_links")),
+    )
+    op.create_index(
+        op.f("ix_family_links_invite_email"), "family_links", ["invite_email"], unique=False
+    )
+    op.create_index(op.f("ix_family_links_owner_uid"), "family_links", ["owner_uid"], unique=False)
+    op.create_index(
+        op.f("ix_family_links_owner_uid_invite_email"),
+        "family_links",
+        ["owner_uid", "invite_email"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'revoked'"),
+    )
+    op.create_index(
+        op.f("ix_family_links_viewer_uid"), "family_links", ["viewer_uid"], unique=False
+    )
+    op.create_table(
+        "invite_mails",
+        sa.Column("owner_uid", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_uid"], ["users.uid"], name=op.f("fk_invite_mails_owner_uid"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite_mails")),
+    )
+    op.create_index(
+        op.f("ix_invite_mails_owner_uid_sent_at"),
+        "invite_mails",
+        ["owner_uid", "sent_at"],
+        unique=False,
+    )
+    op.create_table(
+        "passkey_challenges",
+        sa.Column("challenge", sa.LargeBinary(), nullable=False),
+        sa.Column("owner_uid", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_uid"],
+            ["users.uid"],
+            name=op.f("fk_passkey_challenges_owner_uid"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("challenge", name=op.f("pk_passkey_challenges")),
+    )
+    op.create_index(
+        op.f("ix_passkey_challenges_owner_uid"), "passkey_challenges", ["owner_uid"], unique=False
+    )
+    op.create_table(
+        "passkeys",
+        sa.Column("owner_uid", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("credential_id", sa.LargeBinary(), nullable=False),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("sign_count", sa.BigInteger(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_uid"], ["users.uid"], name=op.f("fk_passkeys_owner_uid"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkeys")),
+        sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
+    )
+    op.create_index(op.f("ix_passkeys_owner_uid"), "passkeys", ["owner_uid"], unique=False)
     op.create_table(
         "processed_requests",
         sa.Column("owner_uid", sa.Uuid(), nullable=False),
@@ -502,9 +629,27 @@ def upgrade() -> None:
         ["owner_uid", "updated_at"],
         unique=False,
     )
+    op.create_table(
+        "receipts",
+        sa.Column("owner_uid", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("image", sa.LargeBinary(), nullable=False),
+        sa.Column("thumbnail", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_uid", "transaction_id"],
+            ["transactions.owner_uid", "transactions.id"],
+            name=op.f("fk_receipts_owner_uid_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_uid"], ["users.uid"], name=op.f("fk_receipts_owner_uid"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("owner_uid", "transaction_id", name=op.f("pk_receipts")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("receipts")
     op.drop_index(op.f("ix_transactions_owner_uid_updated_at"), table_name="transactions")
     op.drop_index(
         op.f("ix_transactions_owner_uid_to_account_id"),
@@ -589,6 +734,21 @@ def downgrade() -> None:
         op.f("ix_processed_requests_owner_uid_last_stamp"), table_name="processed_requests"
     )
     op.drop_table("processed_requests")
+    op.drop_index(op.f("ix_passkeys_owner_uid"), table_name="passkeys")
+    op.drop_table("passkeys")
+    op.drop_index(op.f("ix_passkey_challenges_owner_uid"), table_name="passkey_challenges")
+    op.drop_table("passkey_challenges")
+    op.drop_index(op.f("ix_invite_mails_owner_uid_sent_at"), table_name="invite_mails")
+    op.drop_table("invite_mails")
+    op.drop_index(op.f("ix_family_links_viewer_uid"), table_name="family_links")
+    op.drop_index(
+        op.f("ix_family_links_owner_uid_invite_email"),
+        table_name="family_links",
+        postgresql_where=sa.text("status <> 'revoked'"),
+    )
+    op.drop_index(op.f("ix_family_links_owner_uid"), table_name="family_links")
+    op.drop_index(op.f("ix_family_links_invite_email"), table_name="family_links")
+    op.drop_table("family_links")
     op.drop_table("daily_rates")
     op.drop_index(op.f("ix_categories_owner_uid_updated_at"), table_name="categories")
     op.drop_index(
@@ -600,4 +760,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_accounts_owner_uid_updated_at"), table_name="accounts")
     op.drop_table("accounts")
     op.drop_table("users")
+    op.drop_index(op.f("ix_email_codes_email_created_at"), table_name="email_codes")
+    op.drop_table("email_codes")
     op.drop_table("currencies")
+    op.drop_index(op.f("ix_client_requests_key_created_at"), table_name="client_requests")
+    op.drop_table("client_requests")
+    op.drop_table("backfill_days")

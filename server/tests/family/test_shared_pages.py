@@ -1,7 +1,10 @@
+from functools import partial
+
 import pytest
 
 from tests.api_user import get_error
 from tests.family.sharing import get_shared_page, request_shared_page
+from tests.statements import count_statements
 from twoshores.family import shared_pages
 
 
@@ -54,3 +57,13 @@ def test_revoking_applies_to_the_next_page(owner, viewer, active_link, transacti
 
 def test_malformed_cursor_names_the_field(owner, viewer, active_link):
     assert get_error(request_shared_page(viewer, owner, "2")) == (422, "invalid_input", "cursor")
+
+
+def test_statement_count_does_not_grow_with_the_row_count(app, owner, viewer, shared_account):
+    send_request = partial(request_shared_page, viewer, owner)
+    small_count = count_statements(app, send_request)
+    for index in range(4):
+        account, category = owner.create_account(shared=True), owner.create_category()
+        owner.create_transaction(account, categoryId=category["id"], payeeName=f"Shop {index}")
+
+    assert count_statements(app, send_request) == small_count

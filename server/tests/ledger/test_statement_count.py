@@ -1,7 +1,6 @@
 import pytest
-from sqlalchemy import event
 
-from twoshores.extensions import db
+from tests.statements import count_statements
 
 REQUESTS = {
     "save": lambda user, records: user.post_transaction(records["accounts"], payeeName="Kiosk"),
@@ -19,7 +18,7 @@ REQUESTS = {
 }
 
 
-def count_statements(app, user, send_request, transaction_count):
+def count_ledger_statements(app, user, send_request, transaction_count):
     records = user.create_one_record_per_type()
     for _ in range(transaction_count):
         user.create_transaction(
@@ -29,23 +28,19 @@ def count_statements(app, user, send_request, transaction_count):
             loanId=records["loans"]["id"],
             recurringId=records["recurring-rules"]["id"],
         )
-    with app.app_context():
-        engine = db.engine
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(engine, "before_cursor_execute", record_statement)
-    response = send_request(user, records)
-    event.remove(engine, "before_cursor_execute", record_statement)
-    assert response.status_code in (200, 204)
-    return len(statements)
+    return count_statements(app, lambda: send_request(user, records))
 
 
 @pytest.mark.parametrize("request_name", REQUESTS)
 def test_statement_count_does_not_grow_with_the_row_count(app, owner, other_user, request_name):
-    small_count = count_statements(app, owner, REQUESTS[request_name], transaction_count=1)
-    large_count = count_statements(app, other_user, REQUESTS[request_name], transaction_count=8)
+    small_count = count_ledger_statements(app, owner, REQUESTS[request_name], transaction_count=1)
+    large_count = count_ledger_statements(
+        app, other_user, REQUESTS[request_name], transaction_count=8
+    )
 
     assert large_count == small_count
+
+
+@pytest.mark.parametrize(("request_name", "expected_count"), [("save", 8), ("sync", 2)])
+def test_frequent_request_keeps_its_statement_count(app, owner, request_name, expected_count):
+    assert count_ledger_statements(app, owner, REQUESTS[request_name], 1) == expected_count

@@ -6,8 +6,7 @@ from uuid import UUID
 from apiflask import APIBlueprint, HTTPTokenAuth
 from flask import request
 
-from twoshores.auth.models import Session
-from twoshores.auth.sessions import authenticate_token
+from twoshores.auth.sessions import ActiveSession, authenticate_token
 
 token_auth = HTTPTokenAuth()
 token_auth.verify_token(authenticate_token)
@@ -29,8 +28,8 @@ def create_protected_blueprint(name: str) -> APIBlueprint:
     return blueprint
 
 
-def get_current_session() -> Session:
-    return cast(Session, token_auth.current_user)
+def get_current_session() -> ActiveSession:
+    return cast(ActiveSession, token_auth.current_user)
 
 
 def get_current_uid() -> UUID:

@@ -1,20 +1,24 @@
 """Session tokens: a signed JWT that points at a revocable row."""
 
-from datetime import timedelta
+from dataclasses import dataclass
+from datetime import datetime, timedelta
 from functools import lru_cache
 from http import HTTPStatus
 from uuid import UUID
 
 import jwt
 from blinker import Signal
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, exists, select, update
 
 from twoshores.auth import schemas
 from twoshores.auth.models import Session, User
+from twoshores.auth.ownership import find_owned_row
+from twoshores.auth.users import build_user_deleted_error
 from twoshores.clock import get_current_time
 from twoshores.config import get_settings
-from twoshores.errors import ApiError, ErrorCode, ForbiddenError
-from twoshores.extensions import db, find_by_id
+from twoshores.connections import connect_with_autocommit
+from twoshores.errors import ApiError, ErrorCode
+from twoshores.extensions import db
 
 TOKEN_ALGORITHM = "HS256"
 DECODED_TOKEN_CACHE_SIZE = 4096
@@ -22,6 +26,20 @@ SESSION_IDLE_TIMEOUT = timedelta(days=180)
 LAST_ACTIVE_RESOLUTION = timedelta(minutes=1)
 
 session_ended = Signal("Sent after a commit, with the id of the deleted session as the sender.")
+
+
+@dataclass(frozen=True)
+class ActiveSession:
+    id: UUID
+    owner_uid: UUID
+    device_name: str
+    created_at: datetime
+
+
+# Every request runs this statement. Building one costs more than running it.
+SESSION_QUERY = select(Session.device_name, Session.created_at, Session.last_active_at).where(
+    Session.id == bindparam("id")
+)
 
 
 def create_session(owner_uid: UUID, device_name: str, app_name: str) -> str:
@@ -35,7 +53,7 @@ def create_session(owner_uid: UUID, device_name: str, app_name: str) -> str:
     )
 
 
-def authenticate_token(token: str) -> Session:
+def authenticate_token(token: str) -> ActiveSession:
     """Return the active session of `token`, or raise a 401 error. Call it before any query."""
     try:
         uid, session_id = decode_token(token, get_settings().secret_key)
@@ -44,22 +62,17 @@ def authenticate_token(token: str) -> Session:
             HTTPStatus.UNAUTHORIZED, ErrorCode.UNAUTHORIZED, "A valid bearer token is required"
         ) from None
 
-    # Autocommit saves the round trips of BEGIN and COMMIT.
-    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-    session = find_by_id(Session, session_id)
-    now = get_current_time()
-    if session is None or now - session.last_active_at > SESSION_IDLE_TIMEOUT:
-        is_user_deleted = db.session.get(User, uid) is None
-        code = ErrorCode.ACCOUNT_DELETED if is_user_deleted else ErrorCode.UNAUTHORIZED
-        raise ApiError(HTTPStatus.UNAUTHORIZED, code, "The session has ended")
-
-    if now - session.last_active_at > LAST_ACTIVE_RESOLUTION:
-        db.session.execute(
-            update(Session).where(Session.id == session.id).values(last_active_at=now)
-        )
-    # This frees the connection, which a slowly arriving request body would otherwise occupy.
-    db.session.commit()
-    return session
+    # The connection is released here, so that a slowly arriving request body occupies none.
+    with connect_with_autocommit() as connection:
+        row = connection.execute(SESSION_QUERY, {"id": session_id}).first()
+        now = get_current_time()
+        if row is None or now - row.last_active_at > SESSION_IDLE_TIMEOUT:
+            if not connection.scalar(select(exists().where(User.uid == uid))):
+                raise build_user_deleted_error()
+            raise ApiError(HTTPStatus.UNAUTHORIZED, ErrorCode.UNAUTHORIZED, "The session has ended")
+        if now - row.last_active_at > LAST_ACTIVE_RESOLUTION:
+            connection.execute(update(Session).filter_by(id=session_id).values(last_active_at=now))
+    return ActiveSession(session_id, uid, row.device_name, row.created_at)
 
 
 @lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
@@ -69,7 +82,7 @@ def decode_token(token: str, secret_key: str) -> tuple[UUID, UUID]:
     return UUID(claims["sub"]), UUID(claims["sid"])
 
 
-def list_sessions(current_session: Session) -> list[schemas.Session]:
+def list_sessions(current_session: ActiveSession) -> list[schemas.Session]:
     sessions = db.session.scalars(
         select(Session)
         .where(Session.owner_uid == current_session.owner_uid, ~build_expiry_condition())
@@ -90,10 +103,8 @@ def list_sessions(current_session: Session) -> list[schemas.Session]:
 
 def end_session(owner_uid: UUID, session_id: UUID) -> None:
     """Revoke a session. Ending a missing session succeeds."""
-    session = db.session.get(Session, session_id)
-    if session is not None and session.owner_uid != owner_uid:
-        raise ForbiddenError(f"Session {session_id} belongs to another user")
-    end_sessions_where(Session.id == session_id)
+    if find_owned_row(owner_uid, Session, session_id):
+        end_sessions_where(Session.id == session_id)
 
 
 def end_sessions_where(condition: ColumnElement[bool]) -> None:

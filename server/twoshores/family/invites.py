@@ -6,13 +6,13 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from twoshores.auth.rate_limits import RateLimit, enforce_rate_limit
+from twoshores.auth.users import lock_user
 from twoshores.errors import ApiError, ConflictError, ErrorCode, ForbiddenError, InvalidFieldError
 from twoshores.extensions import db
 from twoshores.family.links import get_locked_link
 from twoshores.family.models import FamilyLink, InviteMail
 from twoshores.family.signals import notify_parties
 from twoshores.mail import send_mail
-from twoshores.sync.changes import begin_changes
 
 MAX_VIEWER_COUNT = 20
 INVITE_LIMIT = RateLimit(20, timedelta(days=1))
@@ -37,7 +37,7 @@ If you don't know this person, ignore this e-mail.
 
 def invite_viewer(owner_uid: UUID, email: str) -> FamilyLink:
     """Create a pending link and send its invitation. A pending link to `email` is sent again."""
-    owner = begin_changes(owner_uid).owner
+    owner = lock_user(owner_uid)
     if email == owner.email:
         raise InvalidFieldError("email", "email is the caller's address", ErrorCode.INVITE_TO_SELF)
     open_links = db.session.scalars(

@@ -9,7 +9,7 @@ from twoshores.errors import ForbiddenError, NotFoundError
 from twoshores.extensions import db
 from twoshores.family import schemas
 from twoshores.family.models import FamilyLink
-from twoshores.family.signals import compute_view_checksum, find_party_uids, notify_parties
+from twoshores.family.signals import find_party_uids, notify_parties
 
 
 def list_links(uid: UUID) -> schemas.Family:
@@ -31,7 +31,6 @@ def accept_link(uid: UUID, link_id: UUID) -> FamilyLink:
     link = get_locked_link(uid, link_id)
     if link.owner_uid == uid or link.status == "revoked":
         raise ForbiddenError(f"Link {link_id} is not an open invitation to the caller")
-    link.view_checksum = compute_view_checksum(link.owner_uid)
     link.viewer_uid = uid
     link.status = "active"
     db.session.commit()
@@ -72,7 +71,7 @@ def find_locked_link(uid: UUID, link_id: UUID) -> FamilyLink | None:
     owner_uid, is_party = row
     if not is_party:
         raise ForbiddenError(f"Link {link_id} belongs to other users")
-    # begin_changes would tell an invitee that the caller was deleted, if the owner just was.
+    # lock_user would tell an invitee that the caller was deleted, if the owner just was.
     db.session.get(User, owner_uid, with_for_update={"key_share": True})
     return db.session.get(FamilyLink, link_id, with_for_update={"of": FamilyLink})
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from twoshores.auth.models import OwnedByUser, User
@@ -31,8 +31,6 @@ class FamilyLink(OwnedByUser, Base):
     invite_email: Mapped[str]
     status: Mapped[str] = mapped_column(default="pending")
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
-    # The checksum of the shared view when the viewer was last signalled; see signals.py.
-    view_checksum: Mapped[int | None] = mapped_column(BigInteger)
 
     owner: Mapped[User] = relationship(
         foreign_keys="FamilyLink.owner_uid", lazy="joined", innerjoin=True

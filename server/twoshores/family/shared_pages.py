@@ -3,14 +3,14 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import Result, bindparam, exists, select
 
 from twoshores.errors import ForbiddenError
+from twoshores.extensions import db
 from twoshores.family import shared_view
 from twoshores.family.models import FamilyLink
 from twoshores.family.schemas import SharedPage
 from twoshores.ledger.models import Account, Category, Payee, Transaction
-from twoshores.sync.snapshot import fetch_dicts, open_snapshot
 
 PAGE_SIZE = 2000
 
@@ -43,13 +43,20 @@ def read_shared_page(viewer_uid: UUID, owner_uid: UUID, cursor: UUID | None) -> 
         else {"transactions": transactions_query.where(Transaction.id > cursor)}
     )
     parameters = {"owner_uid": owner_uid}
-    with open_snapshot() as connection:
-        if not connection.scalar(IS_VIEWER_QUERY, {**parameters, "viewer_uid": viewer_uid}):
-            raise ForbiddenError("The caller has no active family link to ownerUid")
-        rows: dict[str, Any] = {
-            name: fetch_dicts(connection, query, parameters) for name, query in queries.items()
-        }
+    connection = db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    if not connection.scalar(IS_VIEWER_QUERY, {**parameters, "viewer_uid": viewer_uid}):
+        raise ForbiddenError("The caller has no active family link to ownerUid")
+    rows: dict[str, Any] = {
+        name: convert_to_dicts(connection.execute(query, parameters))
+        for name, query in queries.items()
+    }
     has_more = len(rows["transactions"]) > PAGE_SIZE
     rows["transactions"] = rows["transactions"][:PAGE_SIZE]
     next_cursor = str(rows["transactions"][-1]["id"]) if has_more else None
     return SharedPage(**rows, next_cursor=next_cursor, has_more=has_more)
+
+
+def convert_to_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Pydantic validates a dict several times faster than a RowMapping."""
+    names = list(map(str, result.keys()))
+    return [dict(zip(names, row, strict=True)) for row in result.all()]

@@ -1,11 +1,13 @@
 """Idempotent writes, the same for every record type."""
 
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
+from twoshores.auth.ownership import find_owned_row
 from twoshores.clock import get_current_time
 from twoshores.errors import ForbiddenError, NotFoundError
-from twoshores.extensions import db, find_by_id
+from twoshores.extensions import db
+from twoshores.family.view_changes import watch_shared_record
 from twoshores.ledger.record_type import RecordT, RecordType, WriteContext
 from twoshores.ledger.references import build_deleted_error, resolve_references
 from twoshores.ledger.schemas import RecordWrite
@@ -27,24 +29,24 @@ def save_record(
     """
     if write.owner_uid not in (None, owner_uid):
         raise ForbiddenError("ownerUid is another user", "owner_uid")
-    changes = begin_changes(owner_uid)
-    if processed := changes.find_processed_request(write.client_request_id):
-        return find_record(owner_uid, record_type.model, processed.record_id or record_id)
+    changes = begin_changes(owner_uid, write.client_request_id)
+    if changes.is_repeat:
+        return find_owned_row(owner_uid, record_type.model, changes.repeated_record_id or record_id)
     changes.require_reset_count(write.reset_count)
 
-    client_request_id = write.client_request_id or uuid4()
     values = collect_values(write, is_partial=is_partial)
     if is_partial:
         record = get_record(owner_uid, record_type.model, record_id)
-    elif existing_record := find_record(owner_uid, record_type.model, record_id):
+    elif existing_record := find_owned_row(owner_uid, record_type.model, record_id):
         record = existing_record
     else:
         created_at = write.created_at or get_current_time()
         record = record_type.model(id=record_id, owner_uid=owner_uid, created_at=created_at)
-        values["client_request_id"] = client_request_id
+        values["client_request_id"] = changes.client_request_id
 
-    apply_values(changes, record_type, record, values)
-    changes.commit(client_request_id, record_id)
+    with watch_shared_record(changes, record_type.model, record_id):
+        apply_values(changes, record_type, record, values)
+    changes.commit(record_id)
     return record
 
 
@@ -62,10 +64,11 @@ def delete_record(owner_uid: UUID, record_type: RecordType[RecordT], record_id: 
     """Delete a record with its cascade. Deleting a missing record succeeds."""
     model = record_type.model
     changes = begin_changes(owner_uid)
-    if record := find_record(owner_uid, model, record_id):
-        if record_type.before_delete:
-            record_type.before_delete(record, changes)
-        changes.delete_where(model, model.id == record_id)
+    if record := find_owned_row(owner_uid, model, record_id):
+        with watch_shared_record(changes, model, record_id):
+            if record_type.before_delete:
+                record_type.before_delete(record, changes)
+            changes.delete_where(model, model.id == record_id)
     elif is_deleted(owner_uid, model, record_id):
         return
     else:
@@ -74,17 +77,9 @@ def delete_record(owner_uid: UUID, record_type: RecordType[RecordT], record_id: 
     changes.commit()
 
 
-def find_record(owner_uid: UUID, model: type[RecordT], record_id: UUID) -> RecordT | None:
-    """Return the record or None. Raises a 403 error if it belongs to another user."""
-    record = find_by_id(model, record_id)
-    if record is not None and record.owner_uid != owner_uid:
-        raise ForbiddenError(f"Record {record_id} belongs to another user")
-    return record
-
-
 def get_record(owner_uid: UUID, model: type[RecordT], record_id: UUID) -> RecordT:
     """Return the record. Raises a 410 error if it was deleted, and 404 if it never existed."""
-    if record := find_record(owner_uid, model, record_id):
+    if record := find_owned_row(owner_uid, model, record_id):
         return record
     if is_deleted(owner_uid, model, record_id):
         raise build_deleted_error(record_id)

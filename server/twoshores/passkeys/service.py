@@ -15,10 +15,12 @@ from webauthn.helpers.structs import (
     UserVerificationRequirement,
 )
 
-from twoshores.auth.models import Session, User
+from twoshores.auth.ownership import find_owned_row
 from twoshores.auth.rate_limits import count_client_request
+from twoshores.auth.sessions import ActiveSession
+from twoshores.auth.users import lock_user
 from twoshores.clock import get_current_time
-from twoshores.errors import ConflictError, ErrorCode, ForbiddenError, InvalidFieldError
+from twoshores.errors import ConflictError, ErrorCode, InvalidFieldError
 from twoshores.extensions import db
 from twoshores.passkeys import schemas
 from twoshores.passkeys.challenges import CHALLENGE_LIFETIME, consume_challenge, create_challenge
@@ -32,11 +34,12 @@ TIMEOUT_MS = int(CHALLENGE_LIFETIME.total_seconds() * 1000)
 
 def begin_registration(owner_uid: UUID, client_ip: str) -> schemas.PasskeyCreationOptions:
     count_client_request("passkey-registration", client_ip, MAX_HOURLY_CHALLENGES_PER_CLIENT)
+    email = lock_user(owner_uid).email
     options = webauthn.generate_registration_options(
         rp_id=get_rp_id(),
         rp_name=RP_NAME,
         user_id=owner_uid.bytes,
-        user_name=db.session.get_one(User, owner_uid).email,
+        user_name=email,
         challenge=create_challenge(owner_uid),
         timeout=TIMEOUT_MS,
         authenticator_selection=AuthenticatorSelectionCriteria(
@@ -51,7 +54,8 @@ def begin_registration(owner_uid: UUID, client_ip: str) -> schemas.PasskeyCreati
     return schemas.PasskeyCreationOptions.model_validate(options_to_json_dict(options))
 
 
-def register_passkey(session: Session, registration: schemas.PasskeyRegistration) -> Passkey:
+def register_passkey(session: ActiveSession, registration: schemas.PasskeyRegistration) -> Passkey:
+    lock_user(session.owner_uid)
     with refuse_invalid_credential("response"):
         verified = webauthn.verify_registration_response(
             credential=build_credential(registration),
@@ -62,6 +66,8 @@ def register_passkey(session: Session, registration: schemas.PasskeyRegistration
         )
         if len(verified.credential_id) > MAX_CREDENTIAL_ID_BYTES:
             raise ValueError(f"The credential id exceeds {MAX_CREDENTIAL_ID_BYTES} bytes")
+    # The commit of consume_challenge released the lock.
+    lock_user(session.owner_uid)
     passkey = db.session.scalar(
         insert(Passkey)
         .values(
@@ -128,11 +134,9 @@ def list_passkeys(owner_uid: UUID) -> Sequence[Passkey]:
 
 def delete_passkey(owner_uid: UUID, passkey_id: UUID) -> None:
     """Deleting a missing passkey succeeds."""
-    passkey = db.session.get(Passkey, passkey_id)
-    if passkey is not None and passkey.owner_uid != owner_uid:
-        raise ForbiddenError(f"Passkey {passkey_id} belongs to another user")
-    db.session.execute(delete(Passkey).where(Passkey.id == passkey_id))
-    db.session.commit()
+    if find_owned_row(owner_uid, Passkey, passkey_id):
+        db.session.execute(delete(Passkey).where(Passkey.id == passkey_id))
+        db.session.commit()
 
 
 def build_credential(

@@ -5,7 +5,8 @@ from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from twoshores.auth.models import Session, User
+from twoshores.auth.sessions import ActiveSession
+from twoshores.auth.users import lock_user
 from twoshores.clock import get_current_time
 from twoshores.errors import ApiError, ErrorCode
 from twoshores.extensions import db
@@ -50,15 +51,15 @@ def remove_pin(owner_uid: UUID, current_pin_hash: str) -> Profile:
     return profile
 
 
-def reset_pin(session: Session, pin: NewPin) -> Profile:
+def reset_pin(session: ActiveSession, pin: NewPin) -> Profile:
     """Replace a forgotten PIN. The notice goes first, so that no reset happens without one."""
     if get_current_time() - session.created_at > FRESH_SIGN_IN_WINDOW:
         message = f"The session is older than {FRESH_SIGN_IN_WINDOW.total_seconds():.0f} seconds"
         raise ApiError(HTTPStatus.FORBIDDEN, ErrorCode.FRESH_SIGN_IN_REQUIRED, message)
+    email = lock_user(session.owner_uid).email
     profile = get_profile(session.owner_uid)
     if has_pin_hash(profile, pin.pin_hash):
         return profile
-    email = db.session.get_one(User, session.owner_uid).email
     db.session.close()
     send_mail(email, RESET_SUBJECT, RESET_BODY)
 

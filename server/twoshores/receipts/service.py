@@ -7,10 +7,11 @@ from uuid import UUID, uuid5
 
 from sqlalchemy import delete, func, select
 
+from twoshores.auth.ownership import find_owned_row
 from twoshores.errors import ApiError, ConflictError, ErrorCode, NotFoundError
 from twoshores.extensions import db
 from twoshores.ledger.models import Transaction
-from twoshores.ledger.service import find_record, get_record
+from twoshores.ledger.service import get_record
 from twoshores.receipts.decoder_pool import run_conversion
 from twoshores.receipts.images import ReceiptFiles
 from twoshores.receipts.models import Receipt
@@ -35,11 +36,10 @@ def save_receipt(
         raise ApiError(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, ErrorCode.TOO_LARGE, message, "file")
     files = run_conversion(file)
 
-    changes = begin_changes(owner_uid)
-    transaction = get_record(owner_uid, Transaction, transaction_id)
     # A late repeat must not undo a replacement or a deletion, so the request itself is recorded.
-    request_id = uuid5(transaction_id, str(receipt_id))
-    if changes.find_processed_request(request_id):
+    changes = begin_changes(owner_uid, uuid5(transaction_id, str(receipt_id)))
+    transaction = get_record(owner_uid, Transaction, transaction_id)
+    if changes.is_repeat:
         return transaction
 
     delete_files(transaction)
@@ -54,7 +54,7 @@ def save_receipt(
     )
     transaction.receipt_id = receipt_id
     changes.save(transaction)
-    changes.commit(request_id, transaction_id)
+    changes.commit(transaction_id)
     return transaction
 
 
@@ -72,7 +72,7 @@ def read_receipt(owner_uid: UUID, transaction_id: UUID, size: ReceiptSize) -> by
 def delete_receipt(owner_uid: UUID, transaction_id: UUID) -> None:
     """Deleting a missing receipt succeeds."""
     changes = begin_changes(owner_uid)
-    transaction = find_record(owner_uid, Transaction, transaction_id)
+    transaction = find_owned_row(owner_uid, Transaction, transaction_id)
     if transaction is None or transaction.receipt_id is None:
         return
     delete_files(transaction)

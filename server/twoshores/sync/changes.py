@@ -6,36 +6,38 @@ owner's last one, so that stamp order is commit order.
 """
 
 from collections.abc import Callable
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
-from http import HTTPStatus
 from typing import Any
 from uuid import UUID, uuid4
 
 from blinker import Signal
-from sqlalchemy import ColumnElement, Row, bindparam, delete, func, insert, literal, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, func, insert, literal, select, update
 
 from twoshores.auth.models import User
+from twoshores.auth.users import lock_user
 from twoshores.clock import get_current_time
-from twoshores.errors import ApiError, ConflictError, ErrorCode
+from twoshores.errors import ConflictError, ErrorCode
 from twoshores.extensions import db
+from twoshores.family.models import FamilyLink
 from twoshores.sync.models import ProcessedRequest, Record, SyncedRow, Tombstone
 
 STAMP_STEP = timedelta(microseconds=1)
 
-changes_committing = Signal("Sent before a commit, with the ChangeSet as the sender.")
 changes_committed = Signal("Sent after a commit, with the ChangeSet as the sender.")
 
 # Every write runs these statements. Building one costs more than running it.
-OWNER_LOCK_QUERY = (
-    select(User)
-    .where(User.uid == bindparam("uid"))
-    # FOR NO KEY UPDATE does not block the foreign key checks of other transactions.
-    .with_for_update(key_share=True)
-    .execution_options(populate_existing=True)
+PROCESSED_REQUEST_QUERY = select(ProcessedRequest.record_id).filter_by(
+    owner_uid=bindparam("uid"), client_request_id=bindparam("request_id")
 )
-PROCESSED_REQUEST_QUERY = select(ProcessedRequest.record_id).where(
-    ProcessedRequest.owner_uid == bindparam("uid"),
-    ProcessedRequest.client_request_id == bindparam("request_id"),
+VIEWERS_QUERY = select(func.array_agg(FamilyLink.viewer_uid)).where(
+    FamilyLink.owner_uid == bindparam("uid"), FamilyLink.status == "active"
+)
+# As subqueries of the locking statement, these would miss the commit for which it waited.
+STATE_QUERY = select(
+    PROCESSED_REQUEST_QUERY.exists(),
+    PROCESSED_REQUEST_QUERY.scalar_subquery(),
+    VIEWERS_QUERY.scalar_subquery(),
 )
 COMMIT_STATEMENT = (
     insert(ProcessedRequest)
@@ -55,24 +57,25 @@ COMMIT_STATEMENT = (
 )
 
 
+@dataclass
 class ChangeSet:
     """One database transaction on the rows of one owner."""
 
-    def __init__(self, owner: User) -> None:
-        self.owner = owner
-        self.after_commit: list[Callable[[], None]] = []
+    owner: User
+    client_request_id: UUID
+    is_repeat: bool
+    """Whether a request with this `client_request_id` has been committed."""
+    repeated_record_id: UUID | None
+    """The record that the committed request wrote."""
+    viewer_uids: list[UUID]
+    after_commit: list[Callable[[], None]] = field(default_factory=list)
+
+    def __post_init__(self) -> None:
         self._last_stamp = get_current_time()
-        if owner.last_changed_at is not None:
-            self._last_stamp = max(self._last_stamp, owner.last_changed_at)
+        if self.owner.last_changed_at is not None:
+            self._last_stamp = max(self._last_stamp, self.owner.last_changed_at)
         # A commit that changes no row makes this value the cursor, so the range includes it.
         self._first_stamp = self._last_stamp
-
-    def find_processed_request(self, client_request_id: UUID | None) -> Row[UUID | None] | None:
-        """Return a row with the `record_id` of the committed request, or None for a new one."""
-        if client_request_id is None:
-            return None
-        parameters = {"uid": self.owner.uid, "request_id": client_request_id}
-        return db.session.connection().execute(PROCESSED_REQUEST_QUERY, parameters).first()
 
     def require_reset_count(self, reset_count: int | None) -> None:
         """Refuse a write that was queued before the latest "Delete all data"."""
@@ -126,16 +129,15 @@ class ChangeSet:
         )
         self._advance_past(inserted.c.updated_at)
 
-    def commit(self, client_request_id: UUID | None = None, record_id: UUID | None = None) -> None:
+    def commit(self, record_id: UUID | None = None) -> None:
         parameters = {
             "user": self.owner.uid,
-            "request": client_request_id or uuid4(),
+            "request": self.client_request_id,
             "record": record_id,
             "first": self._first_stamp,
             "last": self._last_stamp,
         }
         db.session.connection().execute(COMMIT_STATEMENT, parameters)
-        changes_committing.send(self)
         db.session.commit()
         changes_committed.send(self)
         for callback in self.after_commit:
@@ -151,14 +153,12 @@ class ChangeSet:
         self._last_stamp = db.session.scalar(select(func.max(stamp_column))) or self._last_stamp
 
 
-def begin_changes(owner_uid: UUID) -> ChangeSet:
+def begin_changes(owner_uid: UUID, client_request_id: UUID | None = None) -> ChangeSet:
     """Lock the owner's row until the end of the database transaction."""
-    owner = db.session.scalar(OWNER_LOCK_QUERY, {"uid": owner_uid})
-    if owner is None:
-        raise build_user_deleted_error()
-    return ChangeSet(owner)
-
-
-def build_user_deleted_error() -> ApiError:
-    """Return the error for a user who was deleted after the request was authenticated."""
-    return ApiError(HTTPStatus.UNAUTHORIZED, ErrorCode.ACCOUNT_DELETED, "The user was deleted")
+    owner = lock_user(owner_uid)
+    request_id = client_request_id or uuid4()
+    state = db.session.connection().execute(
+        STATE_QUERY, {"uid": owner_uid, "request_id": request_id}
+    )
+    is_repeat, repeated_record_id, viewer_uids = state.one()
+    return ChangeSet(owner, request_id, is_repeat, repeated_record_id, viewer_uids or [])

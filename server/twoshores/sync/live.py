@@ -13,7 +13,6 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from twoshores.auth.sessions import authenticate_token, session_ended
 from twoshores.config import Settings
 from twoshores.errors import ApiError
-from twoshores.extensions import db
 from twoshores.sync.changes import ChangeSet, changes_committed
 
 NAMESPACE = "/"
@@ -66,7 +65,6 @@ def accept_connection(auth: object = None) -> None:
         join_room(f"session:{session.id}")
         join_room(f"user:{session.owner_uid}")
         # A sign-out between the first check and join_room would have missed this socket.
-        db.session.close()
         authenticate_token(token)
     except ApiError as error:
         raise SocketRefusedError(error.body.code.value) from None

@@ -1,131 +1,66 @@
 """Reading a page of changes."""
 
+from collections import defaultdict
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Connection, bindparam, func, literal, select, union_all
+from sqlalchemy import Connection, Row
 
-from twoshores.auth.models import User
-from twoshores.ledger import models as ledger
-from twoshores.sync.changes import build_user_deleted_error
-from twoshores.sync.models import ProcessedRequest, SyncedRow, Tombstone
+from twoshores.auth.users import build_user_deleted_error
+from twoshores.connections import connect_with_autocommit
+from twoshores.sync.queries import PAGE_QUERY, TOTAL_COUNT_QUERY
 from twoshores.sync.schemas import SyncPage
-from twoshores.sync.snapshot import fetch_dicts, open_snapshot
 
 PAGE_SIZE = 2000
 INITIAL_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
 
-# The key is the attribute of SyncPage.
-SYNCED_MODELS: dict[str, type[SyncedRow]] = {
-    "profile": ledger.Profile,
-    "accounts": ledger.Account,
-    "transactions": ledger.Transaction,
-    "categories": ledger.Category,
-    "payees": ledger.Payee,
-    "budgets": ledger.Budget,
-    "loans": ledger.Loan,
-    "recurring_rules": ledger.RecurringRule,
-    "tombstones": Tombstone,
-}
 
-# The statements are built once, because building one costs more than running it.
-IS_CURSOR_KNOWN_QUERY = (
-    select(ProcessedRequest.first_stamp <= bindparam("since"))
-    .where(
-        ProcessedRequest.owner_uid == bindparam("owner_uid"),
-        ProcessedRequest.last_stamp >= bindparam("since"),
+def read_page(owner_uid: UUID, cursor: datetime | None) -> SyncPage:
+    """Return the first PAGE_SIZE changes after `cursor`, read from one snapshot."""
+    since = cursor or INITIAL_CURSOR
+    with connect_with_autocommit() as connection:
+        page = fetch_page(connection, owner_uid, since)
+        is_reset = page.reset_at is not None and INITIAL_CURSOR < since < page.reset_at
+        is_cursor_known = page.is_cursor_issued or since in (INITIAL_CURSOR, page.last_changed_at)
+        if is_reset or not is_cursor_known:
+            since = INITIAL_CURSOR
+            page = fetch_page(connection, owner_uid, since)
+
+        changes = page.changes or []
+        has_more = len(changes) == PAGE_SIZE and page.last_stamp < page.last_changed_at
+        total_count = None
+        if has_more and since == INITIAL_CURSOR:
+            total_count = connection.scalar(TOTAL_COUNT_QUERY, {"owner_uid": owner_uid})
+
+    next_cursor = page.last_stamp if has_more else page.last_changed_at or INITIAL_CURSOR
+    return SyncPage(
+        **group_changes(changes),
+        next_cursor=format_cursor(next_cursor),
+        has_more=has_more,
+        reset_count=page.reset_count,
+        is_reset=is_reset,
+        is_cursor_unknown=not (is_reset or is_cursor_known),
+        total_count=total_count,
     )
-    .order_by(ProcessedRequest.last_stamp)
-    .limit(1)
-)
-
-OWNER_QUERY = select(
-    User.last_changed_at, User.reset_count, User.reset_at, IS_CURSOR_KNOWN_QUERY.scalar_subquery()
-).where(User.uid == bindparam("owner_uid"))
-
-CHANGE_QUERIES = {
-    name: select(literal(name).label("name"), model.updated_at).where(
-        model.owner_uid == bindparam("owner_uid"), model.updated_at > bindparam("since")
-    )
-    for name, model in SYNCED_MODELS.items()
-}
-
-CHANGE_COUNT_QUERY = select(func.count()).select_from(
-    union_all(*CHANGE_QUERIES.values()).subquery()
-)
-
-PAGE_CHANGES = (
-    union_all(
-        *(
-            query.order_by("updated_at").limit(bindparam("page_size"))
-            for query in CHANGE_QUERIES.values()
-        )
-    )
-    .order_by("updated_at")
-    .limit(bindparam("page_size"))
-    .subquery()
-)
-
-PAGE_EXTENT_QUERY = select(
-    func.array_agg(PAGE_CHANGES.c.name.distinct()),
-    func.max(PAGE_CHANGES.c.updated_at),
-    func.count(),
-)
-
-ROW_QUERIES = {
-    name: select(model.__table__)
-    .where(
-        model.owner_uid == bindparam("owner_uid"),
-        model.updated_at > bindparam("since"),
-        model.updated_at <= bindparam("until"),
-    )
-    .order_by(model.updated_at)
-    for name, model in SYNCED_MODELS.items()
-}
 
 
-def read_page(owner_uid: UUID, since: datetime | None) -> SyncPage:
-    """Return the first PAGE_SIZE changes after `since`, read from one snapshot."""
-    with open_snapshot() as connection:
-        return read_changes(connection, owner_uid, since or INITIAL_CURSOR)
-
-
-def read_changes(connection: Connection, owner_uid: UUID, since: datetime) -> SyncPage:
-    owner = connection.execute(OWNER_QUERY, {"owner_uid": owner_uid, "since": since}).first()
-    if owner is None:
-        raise build_user_deleted_error()
-    last_changed_at, reset_count, reset_at, is_cursor_known = owner
-    if since == (last_changed_at or INITIAL_CURSOR):
-        return SyncPage(next_cursor=format_cursor(since), reset_count=reset_count)
-
-    is_reset = reset_at is not None and INITIAL_CURSOR < since < reset_at
-    is_cursor_unknown = not (is_reset or is_cursor_known or since == INITIAL_CURSOR)
-    if is_reset or is_cursor_unknown:
-        since = INITIAL_CURSOR
-
+def fetch_page(connection: Connection, owner_uid: UUID, since: datetime) -> Row[*tuple[Any, ...]]:
     parameters = {"owner_uid": owner_uid, "since": since, "page_size": PAGE_SIZE}
-    names, until, row_count = connection.execute(PAGE_EXTENT_QUERY, parameters).one()
-    has_more = row_count == PAGE_SIZE and until < last_changed_at
-    rows: dict[str, Any] = {
-        name: fetch_dicts(connection, ROW_QUERIES[name], {**parameters, "until": until})
-        for name in names or []
-    }
+    page = connection.execute(PAGE_QUERY, parameters).first()
+    if page is None:
+        raise build_user_deleted_error()
+    return page
+
+
+def group_changes(changes: list[tuple[str, dict[str, Any]]]) -> dict[str, Any]:
+    """Return the rows by attribute of SyncPage."""
+    rows: dict[str, Any] = defaultdict(list)
+    for attribute, row in changes:
+        rows[attribute].append(row)
     if "profile" in rows:
         (rows["profile"],) = rows["profile"]
-
-    is_first_of_several = has_more and since == INITIAL_CURSOR
-    return SyncPage(
-        **rows,
-        next_cursor=format_cursor(until if has_more else last_changed_at or INITIAL_CURSOR),
-        has_more=has_more,
-        reset_count=reset_count,
-        is_reset=is_reset,
-        is_cursor_unknown=is_cursor_unknown,
-        total_count=(
-            connection.scalar(CHANGE_COUNT_QUERY, parameters) if is_first_of_several else None
-        ),
-    )
+    return rows
 
 
 def format_cursor(stamp: datetime) -> str:

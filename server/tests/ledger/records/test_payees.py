@@ -30,6 +30,17 @@ def test_uncategorized_transaction_keeps_the_last_category(owner, account):
     assert (payee["lastCategoryId"], payee["useCount"]) == (category["id"], 2)
 
 
+def test_edit_of_a_transaction_keeps_the_statistics(owner, account):
+    transaction = owner.create_transaction(account, payeeName="Kiosk")
+
+    owner.patch(
+        "transactions", transaction, payeeName="Kiosk", categoryId=owner.create_category()["id"]
+    )
+
+    (payee,) = owner.sync()["payees"]
+    assert (payee["lastCategoryId"], payee["useCount"]) == (None, 1)
+
+
 def test_refused_transaction_creates_no_payee(owner, account):
     owner.post_transaction(account, type="transfer", payeeName="Kiosk")
 

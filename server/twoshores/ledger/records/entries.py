@@ -1,10 +1,9 @@
 """The rules that a transaction shares with the template of a recurring rule."""
 
 from twoshores.errors import InvalidFieldError
-from twoshores.ledger.models import Entry, Payee
+from twoshores.ledger.models import Entry
 from twoshores.ledger.queries import get_profile, require_currency
 from twoshores.ledger.record_type import WriteContext
-from twoshores.ledger.records.payees import find_or_create_payee
 
 
 def validate_entry(entry: Entry, context: WriteContext) -> None:
@@ -21,16 +20,6 @@ def validate_entry(entry: Entry, context: WriteContext) -> None:
         )
     if entry.type != "transfer" and entry.to_account_id is not None:
         raise InvalidFieldError("to_account_id", "toAccountId requires type transfer")
-
-
-def assign_named_payee(entry: Entry, context: WriteContext) -> Payee | None:
-    """Resolve `payeeName`. It may flush the session, so `entry` must be valid by now."""
-    payee_name = context.values.get("payee_name")
-    if payee_name is None:
-        return None
-    payee = find_or_create_payee(context.changes, payee_name)
-    entry.payee_id = payee.id
-    return payee
 
 
 def validate_transfer(entry: Entry, context: WriteContext) -> None:

@@ -6,7 +6,8 @@ from twoshores.errors import InvalidFieldError
 from twoshores.ledger import schemas
 from twoshores.ledger.models import RecurringRule, Transaction
 from twoshores.ledger.record_type import RecordType, WriteContext, get_previous_value, is_modified
-from twoshores.ledger.records.entries import assign_named_payee, validate_entry
+from twoshores.ledger.records.entries import validate_entry
+from twoshores.ledger.records.payees import assign_payee
 from twoshores.sync.changes import ChangeSet
 
 
@@ -17,7 +18,7 @@ def validate_rule(rule: RecurringRule, context: WriteContext) -> None:
     stored_next_due = None if is_rescheduled else get_previous_value(rule, "next_due")
     advance_rule(rule, stored_next_due or rule.next_due)
     validate_entry(rule, context)
-    assign_named_payee(rule, context)
+    assign_payee(rule, context, is_new_use=False)
 
 
 def advance_rule(rule: RecurringRule, next_due: date) -> None:

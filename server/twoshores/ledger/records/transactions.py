@@ -1,10 +1,11 @@
 from twoshores.errors import InvalidFieldError
 from twoshores.extensions import db
 from twoshores.ledger import schemas
-from twoshores.ledger.models import Payee, RecurringRule, Transaction
+from twoshores.ledger.models import RecurringRule, Transaction
 from twoshores.ledger.queries import require_currency
 from twoshores.ledger.record_type import RecordType, WriteContext, is_new
-from twoshores.ledger.records.entries import assign_named_payee, validate_entry
+from twoshores.ledger.records.entries import validate_entry
+from twoshores.ledger.records.payees import assign_payee
 from twoshores.ledger.records.recurring_rules import advance_rule
 
 
@@ -17,13 +18,7 @@ def validate_transaction(transaction: Transaction, context: WriteContext) -> Non
         message = "isAdjustment is not allowed on a transfer or remittance"
         raise InvalidFieldError("is_adjustment", message)
 
-    named_payee = assign_named_payee(transaction, context)
-    if transaction.payee_id and is_new(transaction):
-        payee = named_payee or db.session.get_one(Payee, transaction.payee_id)
-        payee.use_count = min(payee.use_count + 1, schemas.MAX_USE_COUNT)
-        payee.last_category_id = transaction.category_id or payee.last_category_id
-        context.changes.save(payee)
-
+    assign_payee(transaction, context, is_new_use=is_new(transaction))
     if transaction.recurring_id and (next_due := context.values.get("recurring_next_due")):
         rule = db.session.get_one(RecurringRule, transaction.recurring_id)
         advance_rule(rule, next_due)
