@@ -9,10 +9,10 @@ import type { SignDisplay } from '../utils/numberFormatter';
 
 const FONT_SIZES = { hero: 36, large: 28, medium: 20, row: 17, small: 15 };
 
-// Widths of the figure font's glyphs, as fractions of the font size.
-const DIGIT_WIDTH = 0.62;
+// Widths of the figure font's widest glyphs, as fractions of the font size.
+const DIGIT_WIDTH = 0.67;
 const SEPARATOR_WIDTH = 0.26;
-const CODE_WIDTH = 2.2;
+const CODE_WIDTH = 2.4;
 
 interface AmountProps {
   amountMinor: number;
