@@ -39,7 +39,7 @@ function Total({ label, amount }: { label: string; amount: ReportAmount }): Reac
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <ReportFigure amount={amount} size="medium" maxWidthRatio={0.38} />
+      <ReportFigure amount={amount} size="medium" maxWidthRatio={0.375} />
     </Column>
   );
 }

@@ -63,7 +63,7 @@ function Total({
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {label}
       </Text>
-      <Amount size="medium" maxWidthRatio={0.4} {...amountProps} />
+      <Amount size="medium" maxWidthRatio={0.43} {...amountProps} />
     </Column>
   );
 }
