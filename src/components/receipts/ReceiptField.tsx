@@ -33,9 +33,9 @@ export function ReceiptField({
     if (receipt) setIsViewerOpen(true);
     else pickAction.run();
   };
-  const removeReceipt = (): void => {
+  const closeViewerWith = (receiptId: string | null): void => {
     setIsViewerOpen(false);
-    onChange({ receiptId: null });
+    onChange({ receiptId });
   };
   return (
     <>
@@ -57,7 +57,8 @@ export function ReceiptField({
           isPending={isPending}
           error={error}
           onReplace={pickAction.run}
-          onRemove={removeReceipt}
+          onRetry={() => closeViewerWith(receipt.receiptId)}
+ onRemove={() => closeViewerWith(null)}
           onClose={() => setIsViewerOpen(false)}
         />
       )}

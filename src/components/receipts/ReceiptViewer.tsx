@@ -19,6 +19,8 @@ interface ReceiptViewerProps {
   receipt: ReceiptReference;
   isPending: boolean;
   error: string | undefined;
+  /** Marks a refused photo to be sent again on Save. */
+  onRetry: () => void;
   onReplace: () => void;
   onRemove: () => void;
   onClose: () => void;
@@ -29,6 +31,7 @@ export function ReceiptViewer({
   receipt,
   isPending,
   error,
+  onRetry,
   onReplace,
   onRemove,
   onClose,
@@ -54,7 +57,7 @@ export function ReceiptViewer({
         </Row>
         <ReceiptPhoto key={receipt.receiptId} receipt={receipt} />
         <Column gap="md" style={styles.bar}>
-          {error && <FieldError message={error} />}
+          {error && (<><FieldError message={error} /><Button label={t('receipts.retry')} onPress={onRetry} /></>)}
           {isPending && (
             <Text variant="caption" color="textSecondary" align="center">
               {t('receipts.pending')}

@@ -7,6 +7,7 @@ export const receipts = {
   takePhoto: 'Take a photo',
   choosePhoto: 'Choose a photo',
   replace: 'Replace',
+  retry: 'Try again when I save',
   remove: 'Remove',
   cameraDeniedTitle: 'The camera is switched off for Two Shores',
   cameraDeniedMessage: 'Allow it in Settings to photograph a receipt, or choose a photo instead.',
