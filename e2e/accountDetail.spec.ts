@@ -1,5 +1,6 @@
 import { getToday } from './support/api';
 import { expect, test } from './support/app';
+import { enterPin, setPin } from './support/pin';
 
 let account;
 
@@ -84,4 +85,22 @@ test('an adjustment to an overdrawn balance survives a restart, and records the 
   expect((await user.sync()).transactions).toMatchObject([
     { type: 'expense', amountMinor: 120_50, isAdjustment: true, date: getToday() },
   ]);
+});
+
+test('deleting an account with a transfer to a private one needs the PIN first', async ({
+  app,
+  user,
+  page,
+}) => {
+  await setPin(user);
+  const giftFund = await user.createAccount({ name: 'Gift fund', private: true });
+  await user.createTransaction(account, { type: 'transfer', toAccountId: giftFund.id });
+  await openDetail(app, user);
+  await expect(app.getText('To Private account')).toBeVisible();
+  await expect(app.getButton(/To Private account/)).toBeHidden();
+
+  await app.tap('Delete');
+  await enterPin(app);
+
+  await expect(page.getByRole('alertdialog')).toContainText('balance of “Gift fund” will change');
 });

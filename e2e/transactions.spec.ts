@@ -106,3 +106,22 @@ test.describe('with a history in two currencies', () => {
     ]);
   });
 });
+
+test('a category of the monthly picture opens its expenses with the same total', async ({
+  app,
+  user,
+  page,
+}) => {
+  const food = await user.createCategory({ name: 'Food' });
+  const main = await user.createAccount();
+  const household = await user.createAccount({ name: 'Household', currency: 'PHP' });
+  await user.createTransaction(main, { categoryId: food.id });
+  await user.createTransaction(household, { categoryId: food.id, amountMinor: 300_00 });
+  await user.createTransaction(main);
+  await app.open(user);
+  await app.tap('Monthly');
+
+  await app.tap(/^Food.*15\.50/);
+
+  await expect(page.getByTestId('spending-total')).toContainText('2 transactions15.50 EUR');
+});

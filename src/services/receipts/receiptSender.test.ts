@@ -126,7 +126,7 @@ test('signing out removes an unsent photo', async () => {
 
 test.each([
   ['deleting all data', { isReset: true, resetCount: 1 }],
-  ['deleting its transaction', { tombstones: [{ collection: 'transactions', id: 'lunch' }] }],
+  ['deleting its transaction', { tombstones: [{ type: 'transaction', id: 'lunch' }] }],
 ])('%s on another device removes an unsent photo', async (_name, pageFields) => {
   const { api, app } = await startWithUnsentPhoto();
   api.pages = [buildPage({}, { nextCursor: SECOND_CURSOR, ...pageFields })];
