@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'gifted-charts-core',
   'make-plural',
+  'uuid',
 ];
 
 // Component tests (.tsx) run once for each phone platform. Logic tests (.ts) run once, in Node.
