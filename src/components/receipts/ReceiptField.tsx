@@ -58,7 +58,7 @@ export function ReceiptField({
           error={error}
           onReplace={pickAction.run}
           onRetry={() => closeViewerWith(receipt.receiptId)}
- onRemove={() => closeViewerWith(null)}
+          onRemove={() => closeViewerWith(null)}
           onClose={() => setIsViewerOpen(false)}
         />
       )}

@@ -57,7 +57,12 @@ export function ReceiptViewer({
         </Row>
         <ReceiptPhoto key={receipt.receiptId} receipt={receipt} />
         <Column gap="md" style={styles.bar}>
-          {error && (<><FieldError message={error} /><Button label={t('receipts.retry')} onPress={onRetry} /></>)}
+          {error && (
+            <>
+              <FieldError message={error} />
+              <Button label={t('receipts.retry')} onPress={onRetry} />
+            </>
+          )}
           {isPending && (
             <Text variant="caption" color="textSecondary" align="center">
               {t('receipts.pending')}

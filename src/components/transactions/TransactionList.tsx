@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DateHeaderRow } from './DateHeaderRow';
-import { describeTransaction, type DescriptionOptions } from './describeTransaction';
 import { TransactionRow } from './TransactionRow';
+import { describeTransaction, type DescriptionOptions } from './describeTransaction';
 import type { Ledger } from '../../domain/ledger';
 import type { Transaction } from '../../domain/records';
 import {

@@ -15,7 +15,11 @@ test.each([
     'both sides of a transfer',
     TRANSFER,
     {},
-    { subtitle: 'Main → Household', signedAmountMinor: -10_00, counterAmountText: '+900.00\u00a0INR' },
+    {
+      subtitle: 'Main → Household',
+      signedAmountMinor: -10_00,
+      counterAmountText: '+900.00\u00a0INR',
+    },
   ],
   [
     'the destination’s side of a transfer',
@@ -45,7 +49,10 @@ test.each([
 });
 
 test('a ledger without a profile shows no conversion', () => {
-  const description = describeTransaction({ ...LEDGER, profile: null }, buildTransaction(HOUSEHOLD));
+  const description = describeTransaction(
+    { ...LEDGER, profile: null },
+    buildTransaction(HOUSEHOLD),
+  );
 
   expect(description.showsConversion).toBe(false);
 });

@@ -5,14 +5,22 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US
 
 function parseAdjustment(accountFields, balance) {
   const account = buildAccount({ openingBalanceMinor: 100_00, ...accountFields });
-  const schema = createAdjustmentSchema(buildLedger({ accounts: [account] }), account, '2027-01-10');
+  const schema = createAdjustmentSchema(
+    buildLedger({ accounts: [account] }),
+    account,
+    '2027-01-10',
+  );
   return schema.safeParse({ balance, isBalanceNegative: false });
 }
 
 test.each([
   [{}, '150', { type: 'income', amountMinor: 50_00 }],
   [{}, '0', { type: 'expense', amountMinor: 100_00 }],
-  [{ isLiability: true, openingBalanceMinor: -500_00 }, '600', { type: 'expense', amountMinor: 100_00 }],
+  [
+    { isLiability: true, openingBalanceMinor: -500_00 },
+    '600',
+    { type: 'expense', amountMinor: 100_00 },
+  ],
 ])('an account with %j and a real balance of %s records %j', (fields, balance, expected) => {
   expect(parseAdjustment(fields, balance).data).toMatchObject(expected);
 });

@@ -9,7 +9,11 @@ const ACCOUNT = buildAccount();
 
 test('a save renders only the row that it changed', async () => {
   const transactions = ['edited', 'sameDay', 'otherMonth'].map((id) =>
-    buildTransaction(ACCOUNT, { id, note: id, date: id === 'otherMonth' ? '2020-02-01' : '2020-03-01' }),
+    buildTransaction(ACCOUNT, {
+      id,
+      note: id,
+      date: id === 'otherMonth' ? '2020-02-01' : '2020-03-01',
+    }),
   );
   // Each render of a row calls this hook once, with the row's transaction id.
   const rowHook = jest.spyOn(receiptHooks, 'useReceiptQueueEntry');
