@@ -58,6 +58,23 @@ test('a private account counts on Home only while unlocked', async ({ app, user,
   await expect(app.getText('incl. private')).toBeHidden();
 });
 
+test('the space lists only private transactions, with a transfer in as positive', async ({
+  app,
+  user,
+  page,
+}) => {
+  const account = await user.createAccount();
+  const privateAccount = await openPinPad(app, user);
+  await user.createTransaction(account);
+  await user.createTransaction(account, { type: 'transfer', toAccountId: privateAccount.id });
+
+  await enterPin(app);
+
+  await expect(page.getByTestId('transaction-row').filter({ visible: true })).toHaveText([
+    /\+12\.50 EUR/,
+  ]);
+});
+
 test('the Private switch asks for the PIN and turns Shared off', async ({ app, user }) => {
   await setPin(user);
   await app.open(user);
@@ -83,7 +100,7 @@ test('two idle minutes lock the space, and touches and typing postpone it', asyn
   await expect(app.getText('Gift fund')).toBeVisible();
 
   await page.clock.fastForward('01:30');
-  await app.getText('Accounts').click();
+  await app.getText('Host · Euro').click();
   await page.clock.fastForward('01:30');
   await app.tap('Add a private account');
   await expect(app.getField('Name')).toBeFocused();

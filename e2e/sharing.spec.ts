@@ -32,7 +32,9 @@ test('acceptance 9: a viewer has no edit controls, and the server rejects a writ
   await expect(page.getByTestId('account-balance')).toHaveText('87.50 EUR');
   await expect(page.getByRole('button')).toHaveCount(1);
   await expect(app.getButton('Back')).toBeVisible();
-  expect(await user.requestStatus('PUT', `/accounts/${account.id}`, { ...ACCOUNT_FIELDS, name: 'Mine' })).toBe(403);
+  expect(
+    await user.requestStatus('PUT', `/accounts/${account.id}`, { ...ACCOUNT_FIELDS, name: 'Mine' }),
+  ).toBe(403);
   expect(await user.requestStatus('DELETE', `/transactions/${transaction.id}`)).toBe(403);
 });
 

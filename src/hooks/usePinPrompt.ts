@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { useDevice } from '../context/AppContext';
 import type { PinPurpose } from '../navigation/types';
@@ -12,11 +12,10 @@ export function usePinPrompt(): (purpose: PinPurpose) => Promise<boolean> {
   const { generateId } = useDevice();
   return (purpose) =>
     new Promise((resolve) => {
-      // A second tap can arrive before the first prompt covers the screen.
-      if (pendingPrompts.size > 0) return resolve(false);
       const promptId = generateId();
       pendingPrompts.set(promptId, resolve);
-      navigation.dispatch(StackActions.push('PinPrompt', { purpose, promptId }));
+      // After a double tap, this replaces the open prompt, which then resolves to false.
+      navigation.navigate('PinPrompt', { purpose, promptId });
     });
 }
 

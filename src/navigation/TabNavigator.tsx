@@ -6,8 +6,8 @@ import type { ScreenProps, TabParams } from './types';
 import { useUserState } from '../hooks/useUserState';
 import { AccountsScreen } from '../screens/accounts/AccountsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { TransactionsScreen } from '../screens/transactions/TransactionsScreen';
 import { SharedScreen } from '../screens/shared/SharedScreen';
+import { TransactionsScreen } from '../screens/transactions/TransactionsScreen';
 import { selectVisibleLedger } from '../store/selectors';
 
 const Tab = createBottomTabNavigator<TabParams>();

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
+import type { IconName } from '../../theme/icons';
 import { useTheme } from '../../theme/theme';
 import { sizes, spacing } from '../../theme/tokens';
+import { IconDisc } from '../Icon';
 import { Column } from '../Layout';
 import { Text } from '../Text';
 
 interface SwitchFieldProps {
   label: string;
   hint?: string;
+  /** Aligns the switch with the rows of a ListGroup. */
+  icon?: IconName;
   value: boolean;
   onChange: (isOn: boolean) => void;
   disabled?: boolean;
@@ -18,6 +22,7 @@ interface SwitchFieldProps {
 export function SwitchField({
   label,
   hint,
+  icon,
   value,
   onChange,
   disabled,
@@ -31,8 +36,9 @@ export function SwitchField({
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={[styles.row, icon && styles.listRow]}
     >
+      {icon && <IconDisc icon={icon} size={36} />}
       <Column fill gap="xxs">
         <Text variant="label" color={disabled ? 'textSecondary' : 'text'}>
           {label}
@@ -63,5 +69,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.xs,
   },
+  listRow: { paddingHorizontal: 0, paddingVertical: spacing.sm },
   indicator: { pointerEvents: 'none' },
 });

@@ -21,7 +21,7 @@ const PAGE_SIZE = 200;
 interface TransactionListProps extends DescriptionOptions {
   /** The user's visible ledger, or another owner's, which has no profile. */
   ledger: Ledger;
-  /** Defaults to the transactions of `accountId`, or to all of them. */
+  /** Defaults to the transactions of `accountId` or `accountIds`, or to all of them. */
   filter?: TransactionFilter;
   /** Replaces the matches of `filter`. */
   items?: readonly TransactionListItem[];
@@ -38,7 +38,8 @@ interface TransactionListProps extends DescriptionOptions {
 export function TransactionList({
   ledger,
   accountId,
-  filter = { accountId },
+  accountIds,
+  filter = { accountId, accountIds },
   items,
   header,
   empty,
@@ -57,7 +58,7 @@ export function TransactionList({
         <TransactionRow
           transaction={item}
           onPress={onPressTransaction}
-          {...describeTransaction(ledger, item, { accountId, hiddenAccountLabel })}
+          {...describeTransaction(ledger, item, { accountId, accountIds, hiddenAccountLabel })}
         />
       )}
     </View>

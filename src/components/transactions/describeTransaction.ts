@@ -23,6 +23,8 @@ export interface TransactionDescription {
 export interface DescriptionOptions {
   /** Describes the transaction as this account sees it. */
   accountId?: string | null;
+  /** A transfer into these accounts from any other reads as incoming. */
+  accountIds?: ReadonlySet<string | null>;
   /** Names the side of a transfer that the ledger does not hold. */
   hiddenAccountLabel?: string;
 }
@@ -78,14 +80,21 @@ export function describeTransaction(
 function describeTransfer(
   ledger: Ledger,
   transfer: Transaction,
-  { accountId, hiddenAccountLabel = t('transactions.privateAccount') }: DescriptionOptions,
+  {
+    accountId,
+    accountIds,
+    hiddenAccountLabel = t('transactions.privateAccount'),
+  }: DescriptionOptions,
 ): TransactionDescription {
   const [source, destination] = [transfer.accountId, transfer.toAccountId!].map((id) => ({
     name: ledger.accounts.get(id)?.name ?? hiddenAccountLabel,
     currency: ledger.accounts.get(id)?.currency ?? transfer.currency,
     amountMinor: getAccountEffect(transfer, id),
   })) as [TransferSide, TransferSide];
-  const isIncoming = transfer.toAccountId === accountId || transfer.accountId === HIDDEN_ACCOUNT_ID;
+  const isIncoming =
+    transfer.toAccountId === accountId ||
+    transfer.accountId === HIDDEN_ACCOUNT_ID ||
+    (accountIds?.has(transfer.toAccountId) && !accountIds.has(transfer.accountId));
   const [ownSide, otherSide] = isIncoming ? [destination, source] : [source, destination];
   return {
     title: findPayeeName(ledger, transfer) ?? t('transactions.transfer'),

@@ -5,7 +5,7 @@ export const privateSpace = {
     'Private accounts stay out of your totals, lists and searches until you enter your PIN. Family never sees them.',
   setPin: 'Set a PIN',
   lockNow: 'Lock now',
-  lockHint: 'Locks when you leave the app, or after 2 minutes without use.',
+  lockHint: 'Locks when you leave, or after 2 idle minutes.',
   emptyTitle: 'Nothing private yet',
   emptyMessage: 'Add a private account, or turn on Private when you edit one you already have.',
   addAccount: 'Add a private account',

@@ -7,6 +7,7 @@ export const shared = {
   invite: 'Invite by e-mail',
   inviteMessage:
     'They sign in with this address, and see only the accounts you mark as Shared, with their transactions.',
+  invitePlaceholder: 'name@example.com',
   sendInvitation: 'Send invitation',
   invitationSent: 'Invitation sent to %{email}.',
   alreadyMember: 'This person can already see your shared accounts.',
@@ -42,6 +43,7 @@ export const shared = {
   leaveOwner: 'Stop viewing the accounts of %{email}',
   leaveTitle: 'Stop viewing these accounts?',
   endLinkMessage: 'To see them later, you will need a new invitation from %{email}.',
+  noLongerShared: 'That account is no longer shared with you.',
   otherAccount: 'Another account',
   noTransactionsTitle: 'No transactions yet',
   noTransactionsMessage: 'They will appear here as soon as they are entered.',

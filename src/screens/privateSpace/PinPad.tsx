@@ -43,7 +43,7 @@ export function PinPad({
     if (!disabled && pin.length <= maxLength) onChange(pin);
   };
   return (
-    <Column align="center" gap={isCompact ? 'xs' : 'lg'}>
+    <Column align="center" gap={isCompact ? 'sm' : 'lg'}>
       {!isCompact && <IconDisc icon="lock-closed" size={72} />}
       <Column align="center" gap={isCompact ? 'xxs' : 'xs'}>
         <Text role="heading" variant="title" align="center" style={styles.title}>

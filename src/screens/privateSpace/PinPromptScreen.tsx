@@ -16,5 +16,5 @@ export function PinPromptScreen({ route }: ScreenProps<'PinPrompt'>): ReactEleme
     isCompleted.current = true;
     closeScreen();
   };
-  return <PinFlow purpose={purpose} onCompleted={complete} />;
+  return <PinFlow key={promptId} purpose={purpose} onCompleted={complete} />;
 }

@@ -63,6 +63,7 @@ export function PinSettings(): ReactElement {
       />
       {hasPin && biometrics.isAvailable && (
         <SwitchField
+          icon="finger-print"
           label={t('privateSpace.settings.biometrics')}
           hint={t('privateSpace.settings.biometricsHint')}
           value={biometrics.isEnabled}

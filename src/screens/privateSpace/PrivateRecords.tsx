@@ -2,17 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Amount } from '../../components/Amount';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { Screen, ScrollScreen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
+import { CurrencyHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { TransactionList } from '../../components/transactions/TransactionList';
 import { useSession } from '../../context/AppContext';
-import { listAccounts } from '../../domain/accounts';
+import {
+  groupAccounts,
+  listAccounts,
+  listCurrencies,
+  type AccountGroup,
+} from '../../domain/accounts';
 import { useOpenTransaction } from '../../hooks/useOpenTransaction';
-import { useLedger } from '../../hooks/useUserState';
+import { useLedger, useProfile } from '../../hooks/useUserState';
 import { t } from '../../locales';
 import { spacing } from '../../theme/tokens';
 import { OwnAccountCard } from '../accounts/OwnAccountCard';
@@ -31,6 +37,7 @@ export function PrivateRecords(): ReactElement {
     [ledger.accounts],
   );
   const accounts = listAccounts(ledger).filter(({ account }) => account.private);
+  const groups = groupAccounts(accounts, listCurrencies(useProfile()));
 
   const screenProps = {
     title: t('privateSpace.title'),
@@ -75,13 +82,12 @@ export function PrivateRecords(): ReactElement {
     <Screen {...screenProps}>
       <TransactionList
         ledger={ledger}
-        filter={{ accountIds }}
+        accountIds={accountIds}
         onPressTransaction={openTransaction}
         header={
           <Column gap="md" style={styles.section}>
-            <SectionHeader title={t('common.tabs.accounts')} />
-            {accounts.map((item) => (
-              <OwnAccountCard key={item.account.id} {...item} />
+            {groups.map((group) => (
+              <PrivateAccountGroup key={group.currency} {...group} />
             ))}
             {addButton}
             {lockHint}
@@ -94,6 +100,26 @@ export function PrivateRecords(): ReactElement {
         }
       />
     </Screen>
+  );
+}
+
+function PrivateAccountGroup({
+  currency,
+  totalMinor,
+  active,
+  archived,
+}: AccountGroup): ReactElement | null {
+  const accounts = [...active, ...archived];
+  if (accounts.length === 0) return null;
+  return (
+    <>
+      <CurrencyHeader currency={currency}>
+        <Amount amountMinor={totalMinor} currency={currency} size="small" />
+      </CurrencyHeader>
+      {accounts.map((item) => (
+        <OwnAccountCard key={item.account.id} {...item} />
+      ))}
+    </>
   );
 }
 

@@ -48,6 +48,7 @@ export function InviteSheet({ members, onClose }: InviteSheetProps): ReactElemen
           {...useField(form, 'email')}
           label={t('auth.email')}
           hint={t('shared.inviteMessage')}
+          placeholder={t('shared.invitePlaceholder')}
           icon="mail-outline"
           inputMode="email"
           autoFocus

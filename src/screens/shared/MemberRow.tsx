@@ -60,7 +60,9 @@ export function MemberRow({ link, accountCount }: MemberRowProps): ReactElement 
         </Text>
       </View>
       <Column fill gap="xxs">
-        <Text variant="label">{email}</Text>
+        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Text>
         <Text variant="caption" color="textSecondary">
           {isPending
             ? t('shared.invitedOn', { date })

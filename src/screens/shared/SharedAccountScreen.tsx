@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { PendingDownload } from './PendingDownload';
 import { ViewerBadges } from './ViewerBadges';
@@ -14,6 +14,7 @@ import { useCloseWhen } from '../../hooks/useCloseScreen';
 import { useUserState } from '../../hooks/useUserState';
 import { t } from '../../locales';
 import type { StackParams } from '../../navigation/types';
+import { showToast } from '../../utils/feedback';
 
 interface SharedAccountScreenProps {
   route: { params: StackParams['SharedAccount'] };
@@ -28,7 +29,11 @@ export function SharedAccountScreen({ route }: SharedAccountScreenProps): ReactE
   );
   const ledger = useUserState((state) => state.sharedLedgers.get(ownerUid));
   const account = ledger?.accounts.get(accountId);
-  useCloseWhen(!link || (ledger !== undefined && !account));
+  const isUnshared = !link || (ledger !== undefined && !account);
+  useCloseWhen(isUnshared);
+  useEffect(() => {
+    if (isUnshared) showToast('error', t('shared.noLongerShared'));
+  }, [isUnshared]);
 
   if (link && !ledger) {
     return (

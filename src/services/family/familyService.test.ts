@@ -149,20 +149,23 @@ test.each(LOSSES_OF_ACCESS)('%s clears the state and the storage', async (_name,
   expect(readStorage()).not.toContain('Household');
 });
 
-test.each(LOSSES_OF_ACCESS)('a slow older download cannot undo %s', async (_name, owners, reply) => {
-  const { serve, refresh, listBalances, readStorage } = await startViewer();
-  const slowPage = createDeferred<Reply>();
-  serve([LINK], () => slowPage.promise);
-  await refresh();
-  serve(owners, (cursor) => (cursor ? NO_REPLY : reply));
-  await refresh();
+test.each(LOSSES_OF_ACCESS)(
+  'a slow older download cannot undo %s',
+  async (_name, owners, reply) => {
+    const { serve, refresh, listBalances, readStorage } = await startViewer();
+    const slowPage = createDeferred<Reply>();
+    serve([LINK], () => slowPage.promise);
+    await refresh();
+    serve(owners, (cursor) => (cursor ? NO_REPLY : reply));
+    await refresh();
 
-  slowPage.resolve(buildSharedPage([ACCOUNT]));
-  await jest.advanceTimersByTimeAsync(0);
+    slowPage.resolve(buildSharedPage([ACCOUNT]));
+    await jest.advanceTimersByTimeAsync(0);
 
-  expect(listBalances()).toEqual([]);
-  expect(readStorage()).not.toContain('Household');
-});
+    expect(listBalances()).toEqual([]);
+    expect(readStorage()).not.toContain('Household');
+  },
+);
 
 test('a failed refresh is retried', async () => {
   const { api, serve, refresh, listBalances } = await startViewer();

@@ -32,7 +32,9 @@ async function startWithPin() {
 
 describe('PIN hash', () => {
   test('is the hexadecimal SHA-256 of the salt, a colon and the PIN', async () => {
-    expect(await computePinHash(cryptography, 'salt', '2580')).toBe('46f4b765c99325f7a52bd6a9b4a412e4d44a3d759c222e6d580d222d22244935');
+    expect(await computePinHash(cryptography, 'salt', '2580')).toBe(
+      '46f4b765c99325f7a52bd6a9b4a412e4d44a3d759c222e6d580d222d22244935',
+    );
   });
 
   test('differs between two uses of one PIN', async () => {
