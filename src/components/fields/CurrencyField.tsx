@@ -10,7 +10,6 @@ import { fetchSupportedCurrencies } from '../../services/rates';
 import { describeError } from '../../utils/feedback';
 import { ErrorState } from '../EmptyState';
 import { Skeleton } from '../Skeleton';
-import { BottomSheet } from '../sheets/BottomSheet';
 import { OptionSheet, type Option } from '../sheets/OptionSheet';
 
 interface CurrencyFieldProps extends FieldProps {
@@ -35,7 +34,15 @@ export function CurrencyField({
     queryKey: ['currencies'],
     queryFn: () => fetchSupportedCurrencies(api),
   });
-  const sheetProps = { title: fieldProps.label, onClose: () => setIsOpen(false) };
+  const fallback = query.error ? (
+    <ErrorState
+      title={t('setup.currenciesFailed')}
+      message={describeError(query.error)}
+      onRetry={() => void query.refetch()}
+    />
+  ) : (
+    <Skeleton />
+  );
 
   const options: Option<string | null>[] = (query.data ?? [])
     .filter(({ code }) => code !== excludedCurrency)
@@ -56,21 +63,15 @@ export function CurrencyField({
         placeholder={isOptional ? t('common.optional') : undefined}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && query.data && (
-        <OptionSheet {...sheetProps} options={options} selectedValue={value} onSelect={onChange} />
-      )}
-      {isOpen && !query.data && (
-        <BottomSheet {...sheetProps} isFullHeight>
-          {query.error ? (
-            <ErrorState
-              title={t('setup.currenciesFailed')}
-              message={describeError(query.error)}
-              onRetry={() => void query.refetch()}
-            />
-          ) : (
-            <Skeleton />
-          )}
-        </BottomSheet>
+      {isOpen && (
+        <OptionSheet
+          title={fieldProps.label}
+          options={options}
+          fallback={query.data ? null : fallback}
+          selectedValue={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

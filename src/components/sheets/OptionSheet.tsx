@@ -33,6 +33,11 @@ interface OptionSheetProps<Value> {
   onClose: () => void;
   /** Renders an action under the list, such as adding an option named `query`. */
   renderFooter?: (query: string) => ReactNode;
+  /**
+   * Replaces the list while the options load. A second sheet cannot do that, because iOS presents no
+   * modal while another is being dismissed.
+   */
+  fallback?: ReactElement | null;
 }
 
 /** A list to choose from, with a search field when it is long. Choosing closes it. */
@@ -43,6 +48,7 @@ export function OptionSheet<Value>({
   onSelect,
   onClose,
   renderFooter,
+  fallback,
 }: OptionSheetProps<Value>): ReactElement {
   const [query, setQuery] = useState('');
   useEffect(() => Keyboard.dismiss(), []);
@@ -56,6 +62,13 @@ export function OptionSheet<Value>({
     onClose();
     onSelect(value);
   };
+  if (fallback) {
+    return (
+      <BottomSheet title={title} onClose={onClose} isFullHeight>
+        {fallback}
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet title={title} onClose={onClose} isFullHeight={isSearchable}>
       {isSearchable && <SearchField label={t('common.search')} value={query} onChange={setQuery} />}
