@@ -11,7 +11,7 @@ import {
 import type { z } from 'zod';
 
 import { useAsyncAction } from './useAsyncAction';
-import { useCloseScreen, useCloseWhen } from './useCloseScreen';
+import { useCloseScreen, useCloseSheetWhen } from './useCloseScreen';
 import { useConfirm, type Confirmation } from './useConfirm';
 import { findDraftKey, useDraft } from './useDraft';
 import { useRecordActivity } from './useRecordActivity';
@@ -146,7 +146,7 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
     [ledger, collection, params.id],
   );
   const isHidden = (isPrivate && !isUnlocked) || (isMissing && !removeAction.isRunning);
-  useCloseWhen(isHidden);
+  useCloseSheetWhen(isHidden);
 
   return {
     form,

@@ -16,7 +16,7 @@ import { getBalances } from '../../domain/balances';
 import type { Account } from '../../domain/records';
 import { subtractKnownAmounts } from '../../domain/valuation';
 import { EMPTY_TRANSACTION_FIELDS } from '../../domain/writes';
-import { useCloseWhen } from '../../hooks/useCloseScreen';
+import { useCloseSheetWhen } from '../../hooks/useCloseScreen';
 import { useField } from '../../hooks/useField';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useLedger, useToday } from '../../hooks/useUserState';
@@ -30,7 +30,7 @@ export function BalanceAdjustmentScreen({
   route,
 }: ScreenProps<'BalanceAdjustment'>): ReactElement | null {
   const account = useLedger().accounts.get(route.params.accountId);
-  useCloseWhen(!account);
+  useCloseSheetWhen(!account);
   return account ? <AdjustmentForm account={account} /> : null;
 }
 

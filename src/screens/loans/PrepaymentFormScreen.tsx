@@ -13,7 +13,7 @@ import {
   previewPrepayment,
   type LoanStatus,
 } from '../../domain/loanStatus';
-import { useCloseWhen } from '../../hooks/useCloseScreen';
+import { useCloseSheetWhen } from '../../hooks/useCloseScreen';
 import { useField } from '../../hooks/useField';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useLedger, useToday } from '../../hooks/useUserState';
@@ -31,7 +31,7 @@ export function PrepaymentFormScreen({
   route,
 }: ScreenProps<'PrepaymentForm'>): ReactElement | null {
   const status = findLoanStatus(useLedger(), route.params.loanId);
-  useCloseWhen(!status);
+  useCloseSheetWhen(!status);
   return status ? <PrepaymentForm status={status} /> : null;
 }
 
