@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { MainNavigator, type NavigationRef } from './MainNavigator';
 import { ViewerNavigator } from './ViewerNavigator';
 import { ActivityBoundary } from '../components/ActivityBoundary';
+import { PreviewCover } from '../components/PreviewCover';
 import { SessionContext, useAppState } from '../context/AppContext';
 import { useUserState } from '../hooks/useUserState';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -27,6 +28,7 @@ export function RootView({ navigationRef }: RootViewProps): ReactElement {
       <ActivityBoundary>
         <SignedInView key={session.credentials.token} navigationRef={navigationRef} />
       </ActivityBoundary>
+      <PreviewCover />
     </SessionContext>
   );
 }
