@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { DatePickerProps } from './types';
@@ -12,25 +12,31 @@ import { useTheme } from '../theme/theme';
 const DATE_RANGE = { minimumDate: toLocalDate(MIN_DATE), maximumDate: toLocalDate(MAX_DATE) };
 
 /** The system's dialog on Android, and its calendar in a sheet on iOS. */
-export function NativeDatePicker({
-  title,
-  date,
-  onSelect,
-  onClose,
-}: DatePickerProps): ReactElement {
+export const NativeDatePicker = Platform.OS === 'android' ? DateDialog : CalendarSheet;
+
+/** The library's component reopens the dialog on each render, which resets the user's selection. */
+function DateDialog({ date, onSelect, onClose }: DatePickerProps): null {
+  const selectDate = useEffectEvent((picked: Date) => onSelect(toDateString(picked)));
+  const closeDialog = useEffectEvent(onClose);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...DATE_RANGE,
+      mode: 'date',
+      value: toLocalDate(date),
+      onValueChange: (_event, picked) => selectDate(picked),
+      onDismiss: () => closeDialog(),
+    });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [date]);
+
+  return null;
+}
+
+function CalendarSheet({ title, date, onSelect, onClose }: DatePickerProps): ReactElement {
   const { isDark, colors } = useTheme();
   const [value, setValue] = useState(() => toLocalDate(date));
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...DATE_RANGE}
-        value={value}
-        onValueChange={(_event, picked) => onSelect(toDateString(picked))}
-        onDismiss={onClose}
-      />
-    );
-  }
   // The calendar also reports a change of month or year, so choosing needs a button.
   return (
     <BottomSheet title={title} onClose={onClose}>
