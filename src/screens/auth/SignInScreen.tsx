@@ -11,6 +11,7 @@ import { Logo } from '../../components/Logo';
 import { StandaloneScreen } from '../../components/StandaloneScreen';
 import { Text } from '../../components/Text';
 import { useAppController } from '../../context/AppContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { t } from '../../locales';
 import type { Credentials } from '../../services/auth';
 import { schedulePasskeyOffer } from '../../services/passkeys';
@@ -19,6 +20,7 @@ export function SignInScreen(): ReactElement {
   const controller = useAppController();
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  useBackButton(isCodeSent, () => setIsCodeSent(false));
 
   const showCodeForm = (recipient: string): void => {
     setEmail(recipient);
