@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { t } from '../../locales';
 import { useTheme } from '../../theme/theme';
@@ -35,10 +35,15 @@ export function PickerField<Value extends string>({
     children: options.map((option) => <Picker.Item key={option.value} {...option} />),
   };
 
+  const openWheel = (): void => {
+    Keyboard.dismiss();
+    setIsWheelOpen(true);
+  };
+
   if (Platform.OS === 'ios') {
     return (
       <>
-        <SelectField {...fieldProps} valueText={valueText} onPress={() => setIsWheelOpen(true)} />
+        <SelectField {...fieldProps} valueText={valueText} onPress={openWheel} />
         {isWheelOpen && (
           <BottomSheet title={label} onClose={() => setIsWheelOpen(false)}>
             <Picker itemStyle={{ color: colors.text }} {...pickerProps} />

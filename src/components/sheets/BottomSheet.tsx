@@ -7,8 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 import { spacing } from '../../theme/tokens';
 
+interface BottomSheetProps extends SheetFrameProps {
+  /** The time to focus a field. `autoFocus` runs before Android's modal window accepts a keyboard. */
+  onShow?: () => void;
+}
+
 /** A sheet above the current screen or form, open for as long as it is mounted. */
-export function BottomSheet({ children, ...frameProps }: SheetFrameProps): ReactElement {
+export function BottomSheet({ children, onShow, ...frameProps }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -16,6 +21,7 @@ export function BottomSheet({ children, ...frameProps }: SheetFrameProps): React
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={onShow}
       onRequestClose={frameProps.onClose}
     >
       {/* On Android a modal is a separate window, which needs its own gesture root. */}

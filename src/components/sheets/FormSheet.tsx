@@ -42,6 +42,8 @@ export function FormSheet({
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.lg}
         keyboardShouldPersistTaps="handled"
+        // The number pads of iOS have no key that closes them.
+        keyboardDismissMode="interactive"
         pointerEvents={isBusy ? 'none' : 'auto'}
         contentContainerStyle={styles.fields}
       >

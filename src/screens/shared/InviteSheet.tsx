@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { ScrollView } from 'react-native';
+import { ScrollView, type TextInput } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
@@ -22,6 +22,7 @@ interface InviteSheetProps {
 
 export function InviteSheet({ members, onClose }: InviteSheetProps): ReactElement {
   const { family } = useSession();
+  const emailInput = useRef<TextInput>(null);
   const isActiveMember = (email: string): boolean =>
     members.some((link) => link.status === 'active' && link.inviteEmail === email);
   const schema = z.object({
@@ -42,7 +43,11 @@ export function InviteSheet({ members, onClose }: InviteSheetProps): ReactElemen
     })(),
   );
   return (
-    <BottomSheet title={t('shared.invite')} onClose={onClose}>
+    <BottomSheet
+      title={t('shared.invite')}
+      onShow={() => emailInput.current?.focus()}
+      onClose={onClose}
+    >
       <ScrollView keyboardShouldPersistTaps="handled">
         <TextField
           {...useField(form, 'email')}
@@ -51,7 +56,7 @@ export function InviteSheet({ members, onClose }: InviteSheetProps): ReactElemen
           placeholder={t('shared.invitePlaceholder')}
           icon="mail-outline"
           inputMode="email"
-          autoFocus
+          ref={emailInput}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
