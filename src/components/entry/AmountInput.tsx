@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, TextInput } from 'react-native';
 
+import { useInputColors } from '../../hooks/useInputColors';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { fonts, sizes, spacing } from '../../theme/tokens';
@@ -38,6 +39,7 @@ export function AmountInput({
   ...inputProps
 }: AmountInputProps): ReactElement {
   const { colors } = useTheme();
+  const inputColors = useInputColors();
   const inputRef = useRef<TextInput>(null);
   const { fontSize: preferredFontSize, codeFontSize, justifyContent } = VARIANTS[variant];
   const placeholder = formatAmount(0);
@@ -58,8 +60,7 @@ export function AmountInput({
         accessibilityHint={currency}
         inputMode="decimal"
         placeholder={placeholder}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        {...inputColors}
         allowFontScaling={false}
         onChangeText={onChange}
         style={[styles.input, { width, fontSize, color: colors[color] }]}

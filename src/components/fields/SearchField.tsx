@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
+import { useInputColors } from '../../hooks/useInputColors';
 import { useRecordActivity } from '../../hooks/useRecordActivity';
 import { t } from '../../locales';
-import { createStylesHook, useTheme } from '../../theme/theme';
+import { createStylesHook } from '../../theme/theme';
 import { MAX_FONT_SCALE, radius, sizes, spacing, typography } from '../../theme/tokens';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
@@ -18,7 +19,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   useRecordActivity(value);
-  const { colors } = useTheme();
+  const inputColors = useInputColors();
   return (
     <Row style={styles.box}>
       <Icon icon="search" color="textSecondary" size={20} />
@@ -26,8 +27,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        {...inputColors}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}

@@ -9,8 +9,9 @@ import {
 import { Pressable, TextInput, type TextInputProps } from 'react-native';
 
 import { FieldBox, FieldFrame, type FieldProps } from './FieldFrame';
+import { useInputColors } from '../../hooks/useInputColors';
 import { useRecordActivity } from '../../hooks/useRecordActivity';
-import { createStylesHook, useTheme } from '../../theme/theme';
+import { createStylesHook } from '../../theme/theme';
 import { MAX_FONT_SCALE, typography } from '../../theme/tokens';
 
 export interface TextFieldProps
@@ -36,7 +37,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   useRecordActivity(inputProps.value);
@@ -56,8 +57,7 @@ export function TextField({
           <TextInput
             ref={inputRef}
             aria-label={label}
-            placeholderTextColor={colors.textSecondary}
-            selectionColor={colors.accent}
+            {...inputColors}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             onChangeText={onChange}
             onFocus={(event) => {
