@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import type { TabParams } from './types';
 import { Icon } from '../components/Icon';
@@ -14,6 +14,8 @@ import { radius, shadows, sizes, spacing } from '../theme/tokens';
 import { playHaptic } from '../utils/feedback';
 
 const NARROW_WINDOW_WIDTH = 360;
+// iOS has no trait for a tab, so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: Record<keyof TabParams, { labelKey: TextKey; icon: IconName; selectedIcon: IconName }> =
   {
@@ -54,7 +56,7 @@ export function TabBar({
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isSelected}
         onPress={select}
         style={styles.tab}

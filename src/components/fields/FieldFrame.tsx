@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import type { IconName } from '../../theme/icons';
 import { createStylesHook } from '../../theme/theme';
@@ -70,6 +70,12 @@ export function FieldFrame({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useEffect(() => {
+    // VoiceOver has no live regions.
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message]);
+
   return (
     <Text
       role="alert"
