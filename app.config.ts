@@ -45,7 +45,8 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withAsyncStorageSize',
     '@react-native-community/datetimepicker',
-    'expo-localization',
+    // The texts are English, and Android would mirror them on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [
       'expo-local-authentication',
