@@ -1,3 +1,4 @@
+import { compareNames } from './collation';
 import type { Ledger } from './ledger';
 import type { Category, CategoryKind } from './records';
 
@@ -12,7 +13,7 @@ export interface CategoryNode {
 export function buildCategoryTree(categories: Categories, kind: CategoryKind): CategoryNode[] {
   const members = [...categories.values()]
     .filter((category) => category.kind === kind)
-    .sort((left, right) => left.name.localeCompare(right.name));
+    .sort((left, right) => compareNames(left.name, right.name));
   return members
     .filter(({ parentId }) => parentId === null)
     .map((category) => ({

@@ -1,3 +1,4 @@
+import { compareNames } from './collation';
 import { getMonthTransactions, listMonths, type Ledger } from './ledger';
 import { memoizeByReference } from './memoize';
 import type { Payee, Transaction, TransactionType } from './records';
@@ -60,7 +61,7 @@ export const listStoredPayees = memoizeByReference(
     }
     return [...ledger.payees.values()]
       .filter(({ id }) => !id.startsWith(PENDING_PAYEE_PREFIX))
-      .sort((left, right) => left.name.localeCompare(right.name))
+      .sort((left, right) => compareNames(left.name, right.name))
       .map((payee) => ({ payee, useCount: useCounts.get(payee.id) ?? 0 }));
   },
 );

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import type { FieldProps } from './FieldFrame';
 import { SelectField } from './SelectField';
 import { useSession } from '../../context/AppContext';
+import { compareNames } from '../../domain/collation';
 import { t } from '../../locales';
 import { getCurrencyName } from '../../locales/currencyNames';
 import { fetchSupportedCurrencies } from '../../services/rates';
@@ -52,7 +53,7 @@ export function CurrencyField({
       detail: code,
       keywords: countries.join(' '),
     }))
-    .sort((left, right) => left.label.localeCompare(right.label));
+    .sort((left, right) => compareNames(left.label, right.label));
   if (isOptional) options.unshift({ value: null, label: t('setup.noHomeCurrency') });
 
   return (
