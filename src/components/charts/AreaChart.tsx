@@ -107,6 +107,8 @@ const AreaLine = memo(function AreaLine({ pointHeights, width, height, color }: 
   );
   return (
     <LineChart
+      // Otherwise the library starts timers that it never clears, for up to 3 seconds.
+      animateTogether
       areaChart
       curved
       curveType={CurveType.QUADRATIC}
