@@ -136,6 +136,8 @@ const AreaLine = memo(function AreaLine({ pointHeights, width, height, color }: 
       hideAxesAndRules
       hideDataPoints
       disableScroll
+      // LineChart schedules five entry animations on mount, even without isAnimated.
+      animationDuration={0}
     />
   );
 });
