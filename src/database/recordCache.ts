@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { StorageScope } from './storage';
+import { parseJson, type StorageScope } from './storage';
 import { decodeTransactions, encodeTransactions } from './transactionCodec';
 import { getMonth } from '../domain/dates';
 import {
@@ -136,7 +136,7 @@ function decodeCache(texts: ReadonlyMap<string, string>): StoredCache {
   const journal = texts.get(MOVED_TRANSACTIONS_KEY);
   const transactions = indexById(journal ? decodeTransactions(JSON.parse(journal)) : []);
   return {
-    checkpoint: checkpointSchema.parse(JSON.parse(texts.get(CHECKPOINT_KEY) ?? 'null')),
+    checkpoint: parseJson(texts.get(CHECKPOINT_KEY) ?? 'null', checkpointSchema),
     ledger: decodeLedger(texts),
     unfinishedMoves: { ...createEmptyChanges(), transactions },
   };
@@ -146,7 +146,7 @@ function decodeLedger(texts: ReadonlyMap<string, string>): Ledger {
   const decodeRecords = <Item extends { id: string }>(
     key: string,
     schema: z.ZodType<Item>,
-  ): Map<string, Item> => indexById(z.array(schema).parse(JSON.parse(texts.get(key) ?? '[]')));
+  ): Map<string, Item> => indexById(parseJson(texts.get(key) ?? '[]', z.array(schema)));
 
   const transactionsByMonth = new Map<string, Transaction[]>();
   for (const [key, text] of texts) {
@@ -158,7 +158,7 @@ function decodeLedger(texts: ReadonlyMap<string, string>): Ledger {
     }
   }
   return {
-    profile: profileSchema.nullable().parse(JSON.parse(texts.get(PROFILE_KEY) ?? 'null')),
+    profile: parseJson(texts.get(PROFILE_KEY) ?? 'null', profileSchema.nullable()),
     accounts: decodeRecords('accounts', RECORD_SCHEMAS.accounts),
     categories: decodeRecords('categories', RECORD_SCHEMAS.categories),
     payees: decodeRecords('payees', RECORD_SCHEMAS.payees),

@@ -80,10 +80,16 @@ export function createUserScope(storage: KeyValueStorage, uid: string): StorageS
   return new StorageScope(storage, `user/${uid}/`);
 }
 
+/** Throws if `text` is not JSON that matches `schema`. */
+export function parseJson<Value>(text: string, schema: z.ZodType<Value>): Value {
+  // A stored value is read once, so compiling its schema would cost more time than it saves.
+  return schema.parse(JSON.parse(text), { jitless: true });
+}
+
 /** Returns undefined if `text` is not JSON that matches `schema`. */
 export function parseStoredValue<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
   try {
-    return schema.parse(JSON.parse(text));
+    return parseJson(text, schema);
   } catch {
     return undefined;
   }

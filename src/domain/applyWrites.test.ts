@@ -1,4 +1,6 @@
-import { applyWrites } from './applyWrites';
+import * as fc from 'fast-check';
+
+import { applyWrites, applyWritesIncrementally } from './applyWrites';
 import { findRecord } from './ledger';
 import { findFields, type Write } from './writes';
 import {
@@ -9,6 +11,7 @@ import {
   buildRecurringRule,
   buildTransaction,
 } from '../testing/factories';
+import { buildDeletion, buildUpdate } from '../testing/writeFactories';
 
 const bank = buildAccount();
 const payee = buildPayee();
@@ -108,4 +111,39 @@ test.each([
 
   expect(preview.profile?.hostCurrency).toBe('AED');
   expect(preview.categories.size).toBe(expectedCount);
+});
+
+test('applying a changing queue incrementally equals applying it whole', () => {
+  const candidates = [
+    buildCreation('first', { payeeName: 'Baker' }),
+    buildCreation('second', { payeeName: payee.name, date: '2026-11-05' }),
+    buildCreation('third', { recurringId: rule.id, recurringNextDue: '2027-04-01' }),
+    buildUpdate('transactions', { ...expense, id: 'first' }, { date: '2026-11-05' }),
+    buildUpdate('transactions', expense, { payeeName: 'baker' }),
+    buildUpdate('payees', payee, { name: 'Baker' }),
+    buildDeletion('transactions', { ...expense, id: 'first' }),
+    buildDeletion('transactions', expense),
+    buildDeletion('payees', payee),
+  ].map((write, queuedAt) => ({ write, queuedAt }));
+  const queues = fc.array(fc.constantFrom(...candidates));
+
+  fc.assert(
+    fc.property(queues, queues, (queue, additions) => {
+      for (const writes of [queue, [...queue, ...additions], queue, additions]) {
+        expect(applyWritesIncrementally(ledger, writes)).toEqual(applyWrites(ledger, writes));
+      }
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a queued transaction keeps its identity when another write is queued', () => {
+  const writes = ['first', 'second'].map((id) => ({ write: buildCreation(id, {}), queuedAt: 0 }));
+  const before = applyWritesIncrementally(ledger, writes.slice(0, 1));
+
+  const after = applyWritesIncrementally(ledger, writes);
+
+  expect(findRecord(after, 'transactions', 'first')).toBe(
+    findRecord(before, 'transactions', 'first'),
+  );
 });

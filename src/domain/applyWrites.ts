@@ -1,12 +1,13 @@
 import {
   applyChanges,
+  applyRecordChanges,
   createEmptyChanges,
   findTransactions,
   type Ledger,
   type RecordChanges,
 } from './ledger';
-import { normalizePayeeName, PENDING_PAYEE_PREFIX } from './payees';
-import type { Collection, Payee, Records, RecurringRule, Transaction } from './records';
+import { indexPayeeIdsByName, normalizePayeeName, PENDING_PAYEE_PREFIX } from './payees';
+import type { Collection, Records, RecurringRule, Transaction } from './records';
 import type { Fields, ProfileWrite, QueuedWrite, RecordWrite, TransactionFields } from './writes';
 
 const NO_PIN = { pinHash: null, pinSalt: null, pinLength: null };
@@ -20,6 +21,21 @@ export function applyWrites(ledger: Ledger, writes: readonly QueuedWrite[]): Led
     else preview.writeRecord(write, queuedAt);
   }
   return applyChanges(ledger, preview.changes);
+}
+
+const lastPreviews = new WeakMap<Ledger, { writes: readonly QueuedWrite[]; result: Ledger }>();
+
+/**
+ * Like applyWrites. If `writes` extends those of the last call for `ledger`, it applies only the
+ * additional ones, so the records of the earlier ones keep their identity.
+ */
+export function applyWritesIncrementally(ledger: Ledger, writes: readonly QueuedWrite[]): Ledger {
+  const last = lastPreviews.get(ledger);
+  const result = last?.writes.every((write, index) => write === writes[index])
+    ? applyWrites(last.result, writes.slice(last.writes.length))
+    : applyWrites(ledger, writes);
+  lastPreviews.set(ledger, { writes, result });
+  return result;
 }
 
 /** Collects the effects of a sequence of writes, each of which sees the earlier ones. */
@@ -104,7 +120,7 @@ class WritePreview {
     if (name === null) return null;
     const normalizedName = normalizePayeeName(name);
     this.payeeIdsByName ??= new Map(
-      this.listPayees().map((payee) => [normalizePayeeName(payee.name), payee.id]),
+      indexPayeeIdsByName(applyRecordChanges(this.ledger.payees, this.changes.payees)),
     );
     const existingId = this.payeeIdsByName.get(normalizedName);
     if (existingId) return existingId;
@@ -113,11 +129,6 @@ class WritePreview {
     this.set('payees', id, { id, name: name.trim(), createdAt: 0 });
     this.payeeIdsByName.set(normalizedName, id);
     return id;
-  }
-
-  private listPayees(): Payee[] {
-    const payees = new Map([...this.ledger.payees, ...this.changes.payees]);
-    return [...payees.values()].filter((payee) => payee !== null);
   }
 
   private get<C extends Collection>(collection: C, id: string): Records[C] | null | undefined {

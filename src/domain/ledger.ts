@@ -143,7 +143,7 @@ function containsAnyId(transactions: readonly Transaction[], ids: IdSet): boolea
   return false;
 }
 
-function applyRecordChanges<Item>(
+export function applyRecordChanges<Item>(
   records: ReadonlyMap<string, Item>,
   changes: ReadonlyMap<string, Item | null>,
 ): ReadonlyMap<string, Item> {

@@ -109,10 +109,7 @@ export function getPaymentInterest(status: LoanStatus, transactionId: string | u
 /** Returns the past payments, followed by the installments that repay the real balance. */
 export const getLoanSchedule = memoizeByReference((status: LoanStatus): LoanSchedule => {
   const { loan, paidCount } = status;
-  const priorPayments =
-    loan.priorInstallmentCount > 0
-      ? projectPayments(loan, loan.principalMinor, 0).slice(0, loan.priorInstallmentCount)
-      : [];
+  const priorPayments = projectPayments(loan, loan.principalMinor, 0, loan.priorInstallmentCount);
   const futurePayments = projectPayments(loan, status.remainingMinor, paidCount);
   const rows = [
     ...addDueDates(loan, priorPayments, 0).map((row, index) => toRow(row, 'prior', index + 1)),
@@ -174,7 +171,7 @@ const getStatus = memoizeByReference((loan: Loan, ...transactions: Transaction[]
   const remainingMinor = payments.at(-1)?.remainingMinor ?? openingBalanceMinor;
   const paidCount =
     loan.priorInstallmentCount + transactions.filter(({ isPrepayment }) => !isPrepayment).length;
-  const nextPayments = projectPayments(loan, remainingMinor, paidCount).slice(0, 1);
+  const nextPayments = projectPayments(loan, remainingMinor, paidCount, 1);
   return {
     loan,
     emiMinor: calculateEmi(loan),

@@ -48,20 +48,25 @@ export function getScheduledBalance(
   paidCount: number,
 ): number {
   if (paidCount === 0) return terms.principalMinor;
-  return projectPayments(terms, terms.principalMinor, 0)[paidCount - 1]?.remainingMinor ?? 0;
+  const payments = projectPayments(terms, terms.principalMinor, 0, paidCount);
+  return payments[paidCount - 1]?.remainingMinor ?? 0;
 }
 
-/** Returns the payments that repay `balanceMinor`. The last one of the term settles what is left. */
+/**
+ * Returns the payments that repay `balanceMinor`, at most `maxCount`. The last one of the term
+ * settles what is left.
+ */
 export function projectPayments(
   terms: Omit<LoanTerms, 'startDate'>,
   balanceMinor: number,
   paidCount: number,
+  maxCount = Infinity,
 ): PaymentParts[] {
   const emiMinor = calculateEmi(terms);
   const monthlyRate = toMonthlyRate(terms.annualRatePct);
   const payments: PaymentParts[] = [];
   let remainingMinor = balanceMinor;
-  while (remainingMinor > 0) {
+  while (remainingMinor > 0 && payments.length < maxCount) {
     const interestMinor = applyRate(remainingMinor, monthlyRate);
     const isLast = paidCount + payments.length + 1 >= terms.termMonths;
     const principalMinor = isLast

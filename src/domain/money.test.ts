@@ -62,6 +62,7 @@ test.each([
   [-1, '0.5', -1],
   [-1, '0.4', 0],
   [100, '1.005', 101],
+  [2_000_000_00, '5E-7', 1_00],
 ])('convertAmount(%d, %j) is %d', (amountMinor, rate, expected) => {
   expect(convertAmount(amountMinor, rate)).toBe(expected);
 });

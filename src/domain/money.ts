@@ -16,7 +16,12 @@ export interface Fraction {
 
 /** The code point of zero in Arabic, Persian, Devanagari, Bengali, Thai and full-width digits. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10];
+const OTHER_SCRIPT_DIGIT = new RegExp(
+  `[${ZERO_CODE_POINTS.map((zero) => `${String.fromCharCode(zero)}-${String.fromCharCode(zero + 9)}`).join('')}]`,
+  'g',
+);
 const ARABIC_DECIMAL_SEPARATOR = '٫';
+const PLAIN_DECIMAL = /^\d+(\.\d+)?$/;
 
 /** Digits without groups, in groups of three, or in Indian groups (1,25,000). */
 const INTEGER_PART = /^(\d*|[1-9]\d{0,2}([., ])\d{3}(\2\d{3})*|[1-9]\d?([., ])(\d{2}\4)+\d{3})$/;
@@ -74,11 +79,11 @@ export function calculatePercentage(partMinor: number, totalMinor: number): stri
 }
 
 export function toFraction(decimal: string | number): Fraction {
-  const [integerPart, fraction = ''] = new Big(decimal).toFixed().split('.');
-  return {
-    numerator: BigInt(integerPart + fraction),
-    denominator: BigInt('1'.padEnd(fraction.length + 1, '0')),
-  };
+  // Parsing with Big would be most of the cost of a conversion.
+  const text = PLAIN_DECIMAL.test(String(decimal)) ? String(decimal) : new Big(decimal).toFixed();
+  const pointIndex = text.indexOf('.');
+  const decimalCount = pointIndex < 0 ? 0 : text.length - pointIndex - 1;
+  return { numerator: BigInt(text.replace('.', '')), denominator: 10n ** BigInt(decimalCount) };
 }
 
 export function sumAmounts<Item>(
@@ -95,10 +100,9 @@ export function negateAmount(amountMinor: number): number {
 
 /** Replaces the digits of other scripts with ASCII digits. */
 export function normalizeDigits(text: string): string {
-  return text.replace(/[^\0-\x7f]/g, (character) => {
-    const codePoint = character.charCodeAt(0);
-    const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-    return zero === undefined ? character : String(codePoint - zero);
+  return text.replace(OTHER_SCRIPT_DIGIT, (digit) => {
+    const codePoint = digit.charCodeAt(0);
+    return String(codePoint - ZERO_CODE_POINTS.findLast((zero) => zero <= codePoint)!);
   });
 }
 

@@ -36,11 +36,14 @@ export function suggestPayees(ledger: Ledger, type: TransactionType, text = ''):
 }
 
 export function findPayeeByName(ledger: Ledger, name: string): Payee | undefined {
-  const normalizedName = normalizePayeeName(name);
-  return [...ledger.payees.values()].find(
-    (payee) => normalizePayeeName(payee.name) === normalizedName,
-  );
+  return ledger.payees.get(indexPayeeIdsByName(ledger.payees).get(normalizePayeeName(name)) ?? '');
 }
+
+/** The key is a normalized name. */
+export const indexPayeeIdsByName = memoizeByReference(
+  (payees: Ledger['payees']): ReadonlyMap<string, string> =>
+    new Map(Array.from(payees.values(), ({ id, name }) => [normalizePayeeName(name), id])),
+);
 
 /** Returns the category to pre-fill for the payee called `name`. */
 export function findLastCategoryId(

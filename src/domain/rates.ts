@@ -52,7 +52,9 @@ export function findRateOn(history: RateHistory | null, date: string): ExchangeR
     else high = middle - 1;
   }
   const found = rates[low];
-  return found ? { base, quote, ...found, isEstimate: found.rateDate > date } : null;
+  if (!found) return null;
+  const { rateDate, rate } = found;
+  return { base, quote, rateDate, rate, isEstimate: rateDate > date };
 }
 
 /** Returns null if the currencies differ and `rate` does not link them. */

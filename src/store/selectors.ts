@@ -1,6 +1,6 @@
 import type { UserState } from './userState';
 import type { OutboxEntry } from '../database/outbox';
-import { applyWrites } from '../domain/applyWrites';
+import { applyWritesIncrementally } from '../domain/applyWrites';
 import type { Ledger } from '../domain/ledger';
 import { memoizeByReference } from '../domain/memoize';
 import {
@@ -14,7 +14,7 @@ import type { Profile } from '../domain/records';
 import { getVisibleLedger } from '../domain/visibility';
 
 const applyOutbox = memoizeByReference((cache: Ledger, outbox: readonly OutboxEntry[]) =>
-  applyWrites(
+  applyWritesIncrementally(
     cache,
     outbox.filter((entry) => !entry.rejection),
   ),

@@ -35,6 +35,7 @@ export const ScheduleRowCard = memo(function ScheduleRowCard({
   return (
     <Card
       variant="row"
+      testID="schedule-row"
       style={styles.card}
       onPress={
         transactionId
