@@ -7,6 +7,7 @@ const TEST_FILES = [
   '**/*.test.{ts,tsx}',
   'src/testing/**',
   'e2e/**',
+  'bench/screens/**',
   'integration/**',
   'playwright.config.ts',
 ];
