@@ -1,9 +1,11 @@
+import gc
 from datetime import date
 from decimal import Decimal
 from uuid import uuid4
 
 import flask_migrate
 import pytest
+from sqlalchemy import text
 
 from dev.database import create_database, drop_database
 from dev.settings import build_settings
@@ -14,6 +16,15 @@ from twoshores.clock import get_current_time
 from twoshores.config import Settings
 from twoshores.extensions import Base, db
 from twoshores.rates.models import Currency, DailyRate
+
+DELETE_ALL_STATEMENT = text(
+    "; ".join(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables))
+)
+
+
+def pytest_collection_finish():
+    """A full garbage collection would otherwise scan every imported module."""
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")
@@ -50,8 +61,7 @@ def app(migrated_app):
     """The application, on a database that is emptied after the test."""
     yield migrated_app
     with migrated_app.app_context():
-        for table in reversed(Base.metadata.sorted_tables):
-            db.session.execute(table.delete())
+        db.session.execute(DELETE_ALL_STATEMENT)
         db.session.commit()
 
 

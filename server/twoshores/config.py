@@ -4,6 +4,7 @@ from typing import Annotated, Any
 
 from flask import current_app
 from pydantic import AfterValidator, BeforeValidator, Field, HttpUrl, ValidationError
+from pydantic_core import from_json
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from twoshores.database_url import parse_database_url, validate_database_url
@@ -75,6 +76,8 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
             "pool_timeout": 10,
             # The most recently used connection has the most statements prepared.
             "pool_use_lifo": True,
+            # A sync page arrives as JSON, which this parses faster than json.loads.
+            "json_deserializer": from_json,
             # Keeps amounts and notes out of logged exceptions.
             "hide_parameters": True,
         },

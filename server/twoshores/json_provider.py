@@ -2,7 +2,9 @@
 
 from typing import Any
 
+from flask import Response
 from flask.json.provider import DefaultJSONProvider
+from pydantic import BaseModel
 
 
 class JsonProvider(DefaultJSONProvider):
@@ -14,3 +16,8 @@ class JsonProvider(DefaultJSONProvider):
             return super().loads(s, **kwargs)
         except RecursionError:
             raise ValueError("JSON is nested too deeply") from None
+
+
+def render_page(page: BaseModel) -> Response:
+    """Serialize in one pass. APIFlask would first convert thousands of rows to dicts."""
+    return Response(page.model_dump_json(by_alias=True), mimetype=JsonProvider.mimetype)

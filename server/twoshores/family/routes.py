@@ -1,11 +1,14 @@
 from http import HTTPStatus
 from uuid import UUID
 
+from flask import Response
+
 from twoshores.auth.guard import create_protected_blueprint, get_current_uid
 from twoshores.family import models, schemas
 from twoshores.family.invites import invite_viewer, resend_invitation
 from twoshores.family.links import accept_link, end_link, list_links
 from twoshores.family.shared_pages import read_shared_page
+from twoshores.json_provider import render_page
 
 blueprint = create_protected_blueprint("family")
 
@@ -49,10 +52,10 @@ def remove_link(id: UUID) -> None:
 @blueprint.get("/shared/<uuid:ownerUid>")
 @blueprint.input(schemas.SharedQuery, location="query", arg_name="query")
 @blueprint.output(schemas.SharedPage)
-def get_shared(ownerUid: UUID, query: schemas.SharedQuery) -> schemas.SharedPage:  # noqa: N803
+def get_shared(ownerUid: UUID, query: schemas.SharedQuery) -> Response:  # noqa: N803
     """Download an owner's shared accounts and their transactions.
 
     `cursor` is the `nextCursor` of the previous page. Omit it for the first page. The event
     `sharedChanged` follows any change, and calls for a new download from the first page.
     """
-    return read_shared_page(get_current_uid(), ownerUid, query.cursor)
+    return render_page(read_shared_page(get_current_uid(), ownerUid, query.cursor))
