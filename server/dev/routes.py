@@ -5,16 +5,16 @@ from http import HTTPStatus
 from uuid import UUID
 
 from apiflask import APIBlueprint
-from pydantic import EmailStr, Field
+from pydantic import Field
 from sqlalchemy import delete
 
 from dev.mail_catcher import CaughtMessage, MailCatcher
-from dev.users import find_or_create_uid
 from twoshores.auth.sessions import create_session
+from twoshores.auth.users import find_or_create_user
 from twoshores.errors import NotFoundError
 from twoshores.extensions import db
 from twoshores.rates.models import Currency, DailyRate
-from twoshores.schemas import ApiSchema, CalendarDate, Name
+from twoshores.schemas import ApiSchema, CalendarDate, Email, Name
 
 
 class MailQuery(ApiSchema):
@@ -26,7 +26,7 @@ class Mailbox(ApiSchema):
 
 
 class LoginInput(ApiSchema):
-    email: EmailStr
+    email: Email
     device_name: Name = "Test device"
     app_name: Name = "Two Shores"
 
@@ -58,7 +58,7 @@ def create_dev_blueprint(mail_catcher: MailCatcher) -> APIBlueprint:
     @blueprint.input(LoginInput, arg_name="body")
     @blueprint.output(Login)
     def post_login(body: LoginInput) -> Login:
-        uid = find_or_create_uid(body.email)
+        uid = find_or_create_user(body.email)
         return Login(token=create_session(uid, body.device_name, body.app_name), uid=uid)
 
     @blueprint.put("/rates/<currency>")

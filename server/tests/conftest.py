@@ -7,7 +7,7 @@ import flask_migrate
 import pytest
 from sqlalchemy import text
 
-from dev.database import create_database, drop_database
+from dev.database import connect_to_postgres, create_database, drop_database
 from dev.settings import build_settings
 from tests.api_user import ApiUser
 from tests.mailbox import Mailbox, run_smtp_server
@@ -30,7 +30,11 @@ def pytest_collection_finish():
 @pytest.fixture(scope="session")
 def database_url():
     name = f"twoshores_test_{uuid4().hex}"
-    yield create_database(name)
+    url = create_database(name)
+    with connect_to_postgres() as connection:
+        # No test needs a commit to wait for the disk.
+        connection.execute(f"ALTER DATABASE {name} SET synchronous_commit = off")
+    yield url
     drop_database(name)
 
 

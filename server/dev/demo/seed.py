@@ -8,7 +8,7 @@ from dev.demo.dates import add_months, get_history_start
 from dev.demo.history import add_history
 from dev.demo.ledger import DemoLedger
 from dev.demo.planning import add_budgets, add_loans, add_recurring_rules
-from dev.users import find_or_create_uid
+from twoshores.auth.users import find_or_create_user
 from twoshores.extensions import db
 from twoshores.family.models import FamilyLink
 from twoshores.ledger.models import Profile
@@ -21,10 +21,10 @@ SCHOOL_FEES = "School fees"
 
 def seed_demo(today: date) -> None:
     """Create the demo data up to `today`. A user who has a profile is left unchanged."""
-    demo_uid = find_or_create_uid(DEMO_EMAIL)
+    demo_uid = find_or_create_user(DEMO_EMAIL)
     if db.session.get(Profile, demo_uid):
         return
-    family_uid = find_or_create_uid(FAMILY_EMAIL)
+    family_uid = find_or_create_user(FAMILY_EMAIL)
     if not db.session.get(Profile, family_uid):
         seed_family_ledger(family_uid, demo_uid, today)
 

@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import func, select
 
 from dev.demo.seed import DEMO_EMAIL, seed_demo
-from dev.users import find_or_create_uid
+from twoshores.auth.users import find_or_create_user
 from twoshores.extensions import db
 from twoshores.family.models import FamilyLink
 from twoshores.ledger.models import (
@@ -29,7 +29,7 @@ def app_context(app):
 
 
 def list_records(model, *conditions):
-    query = select(model).where(model.owner_uid == find_or_create_uid(DEMO_EMAIL), *conditions)
+    query = select(model).where(model.owner_uid == find_or_create_user(DEMO_EMAIL), *conditions)
     return db.session.scalars(query).all()
 
 

@@ -6,16 +6,16 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, select, update
-from sqlalchemy.dialects.postgresql import insert
 
 from twoshores.auth.hashing import compute_keyed_hash
-from twoshores.auth.models import EmailCode, User
+from twoshores.auth.models import EmailCode
 from twoshores.auth.rate_limits import (
     RateLimit,
     acquire_lock,
     count_client_request,
     enforce_rate_limit,
 )
+from twoshores.auth.users import find_or_create_user
 from twoshores.clock import get_current_time
 from twoshores.errors import ApiError, ErrorCode, InvalidFieldError
 from twoshores.extensions import db
@@ -90,13 +90,3 @@ def build_invalid_code_error() -> ApiError:
     # A 401 would tell a signed-in client, which is confirming a PIN reset, that its session ended.
     message = f"code is wrong, expired, used or past its {MAX_ATTEMPT_COUNT} attempts"
     return InvalidFieldError("code", message, ErrorCode.INVALID_CODE)
-
-
-def find_or_create_user(email: str) -> UUID:
-    # Unlike DO NOTHING, the update returns an existing row, and locks it against deletion.
-    return db.session.execute(
-        insert(User)
-        .values(email=email)
-        .on_conflict_do_update(index_elements=[User.email], set_={"email": email})
-        .returning(User.uid)
-    ).scalar_one()

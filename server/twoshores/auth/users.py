@@ -1,9 +1,10 @@
-"""The lock that serializes the writes of one user."""
+"""Creating a user, and the lock that serializes the user's writes."""
 
 from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.dialects.postgresql import insert
 
 from twoshores.auth.models import User
 from twoshores.errors import ApiError, ErrorCode
@@ -16,6 +17,16 @@ USER_LOCK_QUERY = (
     .with_for_update(key_share=True)
     .execution_options(populate_existing=True)
 )
+
+
+def find_or_create_user(email: str) -> UUID:
+    # Unlike DO NOTHING, the update returns an existing row, and locks it against deletion.
+    return db.session.execute(
+        insert(User)
+        .values(email=email)
+        .on_conflict_do_update(index_elements=[User.email], set_={"email": email})
+        .returning(User.uid)
+    ).scalar_one()
 
 
 def lock_user(uid: UUID) -> User:
