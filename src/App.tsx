@@ -76,15 +76,21 @@ export function createApp({ apiUrl, device, billing }: AppDependencies): AppInst
 function AppContent({ navigationRef }: { navigationRef: NavigationRef }): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   const isStarting = useAppState((state) => state.status === 'starting');
+  const drafts = useAppState((state) => state.session?.drafts);
   const isReady = !isStarting && (areFontsLoaded || fontError !== null);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
 
   if (!isReady) return null;
+
+  const recoverDrafts = (): void =>
+    void drafts
+      ?.recoverFromCrash()
+      .catch((error: unknown) => console.error('Closing the drafts failed', error));
   return (
     <>
-      <ErrorBoundary FallbackComponent={CrashScreen}>
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={recoverDrafts}>
         <RootView navigationRef={navigationRef} />
       </ErrorBoundary>
       <ToastHost />

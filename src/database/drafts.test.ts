@@ -20,7 +20,7 @@ test('a draft and its open route survive a restart', async () => {
   const drafts = await openDrafts(storage);
 
   expect(drafts.get('transaction').values).toEqual({ amount: '45.3' });
-  expect(drafts.findOpenRoute()).toEqual({ name: 'TransactionEdit' });
+  expect(drafts.listOpenRoutes()).toEqual([{ name: 'TransactionEdit' }]);
 });
 
 test('a draft whose write is queued is discarded', async () => {
@@ -58,4 +58,45 @@ test('removeSaved keeps the next draft of the same form', async () => {
   await drafts.removeSaved(new Set(['saved']));
 
   expect(storage.values.size).toBe(1);
+});
+
+test('two open forms reopen in the order of the stack', async () => {
+  const { storage, drafts } = await storeDraft({ openRoute: { name: 'Upper' }, stackIndex: 2 });
+  await drafts.put('other', buildDraft({ openRoute: { name: 'Lower' }, stackIndex: 1 }));
+
+  const routes = (await openDrafts(storage)).listOpenRoutes();
+
+  expect(routes).toEqual([{ name: 'Lower' }, { name: 'Upper' }]);
+});
+
+test.each([
+  ['2027-01-31T00:00:00Z', 1],
+  ['2027-01-31T00:00:01Z', 0],
+])('a draft stored on 1 January leaves, at %s, %i stored', async (time, expectedCount) => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-01T00:00:00Z'));
+  const { storage } = await storeDraft();
+  clock.mockReturnValue(Date.parse(time));
+
+  await openDrafts(storage);
+  clock.mockRestore();
+
+  expect(storage.values.size).toBe(expectedCount);
+});
+
+test('a crash keeps a rendered draft, but does not reopen its form', async () => {
+  const { storage, drafts } = await storeDraft({ openRoute: { name: 'TransactionEdit' } });
+  await drafts.put('transaction', drafts.restore('transaction'));
+
+  await drafts.recoverFromCrash();
+
+  expect((await openDrafts(storage)).get('transaction').openRoute).toBeNull();
+});
+
+test('a crash removes the draft that was being restored', async () => {
+  const { storage, drafts } = await storeDraft();
+  drafts.restore('transaction');
+
+  await drafts.recoverFromCrash();
+
+  expect(storage.values.size).toBe(0);
 });

@@ -1,5 +1,5 @@
-import { useRoute } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 
 import { useSession } from '../context/AppContext';
 import type { Draft } from '../database/drafts';
@@ -7,12 +7,25 @@ import type { UserSession } from '../store/userSession';
 
 const PRIVATE_KEY_PREFIX = 'private:';
 
-export type DraftContent = Omit<Draft, 'openRoute'>;
+export type DraftContent = Pick<Draft, 'recordId' | 'clientRequestId' | 'previous' | 'values'>;
 
-/** Returns the key under which the form's draft is stored. A private one needs the space unlocked. */
-export function findDraftKey({ drafts, store }: UserSession, formKey: string): string | undefined {
-  const keys = store.getState().isUnlocked ? [PRIVATE_KEY_PREFIX + formKey, formKey] : [formKey];
-  return keys.find((key) => drafts.get(key));
+/** Returns the form's draft and its key. A private draft needs the space unlocked. */
+export function restoreDraft(
+  { drafts, store }: UserSession,
+  formKey: string,
+  isPrivate: (draft: Draft) => boolean,
+): { draftKey?: string; draft?: Draft } {
+  const { isUnlocked } = store.getState();
+  const privateKey = PRIVATE_KEY_PREFIX + formKey;
+  const draftKey = isUnlocked && drafts.get(privateKey) ? privateKey : formKey;
+  const draft = drafts.restore(draftKey);
+  if (!draft) return {};
+  if (isUnlocked || !isPrivate(draft)) return { draftKey, draft };
+
+  // Its account became private after it was stored.
+  drafts.put(privateKey, { ...draft, openRoute: null }).catch(ignoreStorageError);
+  drafts.remove(formKey).catch(ignoreStorageError);
+  return {};
 }
 
 interface DraftOptions {
@@ -31,7 +44,11 @@ export function useDraft({
   isPrivate,
 }: DraftOptions): () => Promise<void> {
   const { drafts } = useSession();
-  const { name, params } = useRoute();
+  const { key: routeKey, name, params } = useRoute();
+  const navigation = useNavigation();
+  const [stackIndex] = useState(() =>
+    navigation.getState()?.routes.findIndex((route) => route.key === routeKey),
+  );
   const storedKey = useRef(restoredKey);
   const isDiscarded = useRef(false);
 
@@ -39,17 +56,16 @@ export function useDraft({
     if (isDiscarded.current) return;
     const key = content ? (isPrivate ? PRIVATE_KEY_PREFIX : '') + formKey : undefined;
     const openRoute = isPrivate ? null : { name, params: { ...params } };
-    if (key && content) drafts.put(key, { ...content, openRoute }).catch(ignoreStorageError);
+    if (key && content)
+      drafts.put(key, { ...content, openRoute, stackIndex }).catch(ignoreStorageError);
     if (storedKey.current && storedKey.current !== key)
       drafts.remove(storedKey.current).catch(ignoreStorageError);
     storedKey.current = key;
-  }, [drafts, formKey, content, isPrivate, name, params]);
+  }, [drafts, formKey, content, isPrivate, name, params, stackIndex]);
 
   useEffect(
     () => () => {
-      const draft = storedKey.current && drafts.get(storedKey.current);
-      if (storedKey.current && draft)
-        drafts.put(storedKey.current, { ...draft, openRoute: null }).catch(ignoreStorageError);
+      if (storedKey.current) drafts.clearOpenRoute(storedKey.current).catch(ignoreStorageError);
     },
     [drafts],
   );

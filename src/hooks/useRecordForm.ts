@@ -13,17 +13,19 @@ import type { z } from 'zod';
 import { useAsyncAction } from './useAsyncAction';
 import { useCloseScreen, useCloseSheetWhen } from './useCloseScreen';
 import { useConfirm, type Confirmation } from './useConfirm';
-import { findDraftKey, useDraft } from './useDraft';
+import { restoreDraft, useDraft } from './useDraft';
 import { useRecordActivity } from './useRecordActivity';
 import { useSubmitWrite } from './useSubmitWrite';
 import { useLedger, useUserState } from './useUserState';
 import { useDevice, useSession } from '../context/AppContext';
+import type { Draft } from '../database/drafts';
 import type { Ledger } from '../domain/ledger';
 import type { Collection } from '../domain/records';
 import { findFields, pickChangedFields, type Fields, type Write } from '../domain/writes';
 import type { RecordFormParams } from '../navigation/types';
 import { selectIsEntryPrivate } from '../store/outboxSelectors';
 import { selectCompleteLedger } from '../store/selectors';
+import { pickChangedValues, toDraftValues } from '../utils/draftValues';
 import { playHaptic } from '../utils/feedback';
 
 export interface RecordFormOptions<C extends Collection, Values extends FieldValues> {
@@ -73,18 +75,36 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
   const formKey = `${useRoute().name}:${JSON.stringify(params)}`;
 
   const [opened] = useState(() => {
-    const draftKey = findDraftKey(session, formKey);
-    const draft = draftKey === undefined ? undefined : session.drafts.get(draftKey);
+    const state = session.store.getState();
     const stored = params.id === undefined ? undefined : findFields(ledger, collection, params.id);
-    const previous = (draft?.previous as Fields[C] | null | undefined) ?? stored ?? null;
-    const fields: Fields[C] = { ...(previous ?? defaultFields), ...params.preset };
-    const pristineValues = toValues(fields);
+    const applyPreset = (base: Draft['previous'] | undefined): Fields[C] => ({
+      ...((base as Fields[C] | null | undefined) ?? defaultFields),
+      ...params.preset,
+    });
+    // An edit takes only the user's changes from its draft, since the record may have changed too.
+    const applyDraft = (base: Fields[C], draft: Draft | undefined): Values => ({
+      ...toValues(base),
+      ...(draft?.previous
+        ? pickChangedValues(draft.values, toValues(applyPreset(draft.previous)))
+        : draft?.values),
+    });
+    const { draftKey, draft } = restoreDraft(session, formKey, (candidate) =>
+      Boolean(
+        options.isPrivate?.(
+          applyDraft(applyPreset(stored), candidate),
+          selectCompleteLedger(state),
+        ),
+      ),
+    );
+    const previous = stored ?? (draft?.previous as Fields[C] | null | undefined) ?? null;
+    const fields = applyPreset(previous);
     return {
       draftKey,
       previous,
       fields,
-      pristineValues,
-      values: { ...pristineValues, ...draft?.values },
+      today: state.today,
+      pristineValues: toValues(fields),
+      values: applyDraft(fields, draft),
       recordId: params.id ?? params.identity?.recordId ?? draft?.recordId ?? device.generateId(),
       clientRequestId:
         params.identity?.clientRequestId ?? draft?.clientRequestId ?? device.generateId(),
@@ -105,13 +125,10 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
   );
   const isUnlocked = useUserState((state) => state.isUnlocked);
 
-  const content = useMemo(
-    () =>
-      JSON.stringify(values) === JSON.stringify(opened.pristineValues)
-        ? null
-        : { recordId, clientRequestId, previous, values },
-    [values, opened, recordId, clientRequestId, previous],
-  );
+  const content = useMemo(() => {
+    const draftValues = toDraftValues(values, opened.pristineValues, opened.today);
+    return draftValues && { recordId, clientRequestId, previous, values: draftValues };
+  }, [values, opened, recordId, clientRequestId, previous]);
   const discardDraft = useDraft({ formKey, restoredKey: opened.draftKey, content, isPrivate });
 
   const finishEditing = async (): Promise<void> => {

@@ -52,8 +52,8 @@ function renderScreens(routes: Routes): ReactElement[] {
   ));
 }
 
-/** Reopens the form that was being filled in when the app last stopped. */
+/** Reopens the forms that were being filled in when the app last stopped. */
 function buildInitialState(drafts: Drafts): InitialState | undefined {
-  const openRoute = drafts.findOpenRoute();
-  return openRoute ? { routes: [{ name: 'Tabs' }, openRoute] } : undefined;
+  const openRoutes = drafts.listOpenRoutes();
+  return openRoutes.length > 0 ? { routes: [{ name: 'Tabs' }, ...openRoutes] } : undefined;
 }
