@@ -3,6 +3,7 @@
 import { getToday } from './support/api';
 import { expect, test } from './support/app';
 import { enterPin, setPin } from './support/pin';
+import { PHOTO_PATH, pickPhoto } from './support/receipts';
 import { listRouteVisits, visitRoute } from './support/routes';
 
 const LEAK = /SENTINEL|\d,\d{3},\d{3}|(?<![\w.-])\d{7,}\.\d\d/i;
@@ -211,6 +212,72 @@ test('a draft on a private account is hidden while locked, and returns after unl
   await expect(app.getButton('Save')).toBeHidden();
   await visitRoute(app, { name: 'TransactionForm' });
   expect(await readPageText(page)).not.toMatch(LEAK);
+  await unlock(app);
+  await visitRoute(app, { name: 'TransactionForm' });
+  await expect(app.getField('Note')).toHaveValue('SENTINEL draft');
+});
+
+test('locking closes the receipt of a private transaction, and no trace of it remains', async ({
+  app,
+  user,
+  page,
+}) => {
+  const { expense } = await createLedger(user);
+  const form = { name: 'TransactionForm', params: { id: expense.id } };
+  await app.open(user);
+  await app.getText('Net worth').waitFor();
+  await unlock(app);
+  await visitRoute(app, form);
+  await pickPhoto(app, PHOTO_PATH);
+  await app.getButton('View receipt').waitFor();
+  await app.save();
+  await expect
+    .poll(async () => (await user.sync()).transactions.some(({ receiptId }) => receiptId))
+    .toBe(true);
+  await visitRoute(app, form);
+  await app.tap('View receipt');
+  const photo = page.getByAltText('Photo of the receipt');
+  await expect(photo).toHaveJSProperty('naturalWidth', 240);
+
+  await lock(app);
+
+  await expect(photo).toHaveCount(0);
+  for (const route of [form, { name: 'Tabs', params: { screen: 'Transactions' } }]) {
+    await visitRoute(app, route);
+    await expect(page.getByTestId('receipt-thumbnail')).toHaveCount(0);
+    expect(await readPageText(page)).not.toMatch(/receipt/i);
+  }
+});
+
+test('locking clears a search for a private payee', async ({ app, user, page }) => {
+  await createLedger(user);
+  await app.open(user);
+  await app.getText('Net worth').waitFor();
+  await unlock(app);
+  await visitRoute(app, { name: 'Payees' });
+  await page.getByRole('searchbox').fill('SENTINEL');
+
+  await lock(app);
+
+  await expect(app.getButton(/Bakery/)).toBeVisible();
+  expect(await readPageText(page)).not.toMatch(LEAK);
+});
+
+test('a draft whose account became private is set aside until unlocking', async ({ app, user }) => {
+  await createLedger(user);
+  const wallet = await user.createAccount({ name: 'Wallet' });
+  await app.open(user);
+  await app.tap('Add transaction');
+  await app.choose('Account', 'Wallet');
+  await app.fill('Note', 'SENTINEL draft');
+  await app.tap('Close');
+  await app.openTab('Accounts');
+  await user.request('PATCH', `/accounts/${wallet.id}`, { private: true });
+  await expect(app.getButton(/^Wallet/)).toBeHidden();
+
+  await app.tap('Add transaction');
+
+  await expect(app.getField('Note')).toHaveValue('');
   await unlock(app);
   await visitRoute(app, { name: 'TransactionForm' });
   await expect(app.getField('Note')).toHaveValue('SENTINEL draft');

@@ -1,8 +1,5 @@
-import { join } from 'node:path';
-
 import { expect, test } from './support/app';
-
-const PHOTO_PATH = join(__dirname, 'fixtures', 'receipt.jpg');
+import { PHOTO_PATH, pickPhoto } from './support/receipts';
 
 test.beforeEach(async ({ app, user }) => {
   await user.createAccount();
@@ -11,13 +8,6 @@ test.beforeEach(async ({ app, user }) => {
   await app.tap('Add a transaction');
   await app.fill('Amount', '12.5');
 });
-
-async function pickPhoto(app, file, buttonName = 'Add a receipt') {
-  await app.tap(buttonName);
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.answerDialog('Choose a photo');
-  await (await fileChooser).setFiles(file);
-}
 
 async function saveWithPhoto(app, file) {
   await pickPhoto(app, file);

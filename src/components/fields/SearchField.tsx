@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
 import { useInputColors } from '../../hooks/useInputColors';
+import { useOnLock } from '../../hooks/useOnLock';
 import { useRecordActivity } from '../../hooks/useRecordActivity';
 import { t } from '../../locales';
 import { createStylesHook } from '../../theme/theme';
@@ -19,6 +20,8 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   useRecordActivity(value);
+  // The query may name a private record.
+  useOnLock(() => onChange(''));
   const inputColors = useInputColors();
   return (
     <Row style={styles.box}>

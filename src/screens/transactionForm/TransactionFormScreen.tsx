@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { InterestField } from './InterestField';
-import { createTransactionSchema, toTransactionValues } from './transactionForm';
+import { createTransactionSchema, isPresetPrivate, toTransactionValues } from './transactionForm';
 import { IconButton } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { EntryFormFields } from '../../components/entry/EntryFormFields';
@@ -59,7 +59,9 @@ export function TransactionFormScreen({
       toTransactionValues(fields, loanStatus && getPaymentInterest(loanStatus, params?.id)),
     schema: createTransactionSchema(context, installmentLoanStatus),
     isPrivate: (entry, completeLedger) =>
-      usesPrivateAccount(completeLedger, entry) || usesPrivateAccount(completeLedger, stored),
+      usesPrivateAccount(completeLedger, entry) ||
+      usesPrivateAccount(completeLedger, stored) ||
+      isPresetPrivate(completeLedger, params?.preset),
     confirmSave: (fields) => confirmExchange(fields, fields.date),
     onQueued: (id): Promise<void> => saveReceipt(id, values.receipt),
   });

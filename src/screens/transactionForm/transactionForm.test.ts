@@ -1,4 +1,4 @@
-import { createTransactionSchema, toTransactionValues } from './transactionForm';
+import { createTransactionSchema, isPresetPrivate, toTransactionValues } from './transactionForm';
 import { usesPrivateAccount } from '../../components/entry/entryValues';
 import { findLoanStatus } from '../../domain/loanStatus';
 import { HIDDEN_ACCOUNT_ID } from '../../domain/visibility';
@@ -116,4 +116,21 @@ test.each([
   [HIDDEN_ACCOUNT_ID, true],
 ])('a transfer to the account %s is private: %s', (toAccountId, expected) => {
   expect(usesPrivateAccount(ledger, { accountId: 'bank', toAccountId })).toBe(expected);
+});
+
+test.each([
+  [undefined, false],
+  [{ accountId: 'bank', loanId: 'loan' }, false],
+  [{ accountId: 'bank', loanId: 'deleted' }, false],
+  [{ accountId: 'secret' }, true],
+  [{ accountId: 'bank', loanId: 'paid-in-private' }, true],
+])('isPresetPrivate of %j is %s', (preset, expected) => {
+  const secret = buildAccount({ id: 'secret', private: true });
+  const completeLedger = buildLedger({
+    accounts: [bank, secret],
+    loans: [buildLoan(bank, { id: 'loan' }), buildLoan(bank, { id: 'paid-in-private' })],
+    transactions: [buildTransaction(secret, { loanId: 'paid-in-private' })],
+  });
+
+  expect(isPresetPrivate(completeLedger, preset)).toBe(expected);
 });

@@ -5,11 +5,14 @@ import {
   resolveEntry,
   toEntryFields,
   toEntryValues,
+  usesPrivateAccount,
   type EntryContext,
   type EntryValues,
 } from '../../components/entry/entryValues';
 import type { ReceiptChange } from '../../database/receiptQueue';
+import type { Ledger } from '../../domain/ledger';
 import type { LoanStatus } from '../../domain/loanStatus';
+import { getVisibleLedger } from '../../domain/visibility';
 import type { TransactionFields } from '../../domain/writes';
 import { t } from '../../locales';
 import { createAmountSchema, dateSchema } from '../../utils/fieldSchemas';
@@ -60,4 +63,16 @@ export function toTransactionValues(
     receipt: null,
     interest: toAmountInput(fields.interestMinor ?? calculatedInterestMinor),
   };
+}
+
+/**
+ * A copy of a private transaction, or a payment on a private loan, shows private values whichever
+ * account is chosen. `ledger` must include private records.
+ */
+export function isPresetPrivate(
+  ledger: Ledger,
+  { accountId = '', toAccountId = null, loanId }: Partial<TransactionFields> = {},
+): boolean {
+  if (usesPrivateAccount(ledger, { accountId, toAccountId })) return true;
+  return !!loanId && ledger.loans.has(loanId) && !getVisibleLedger(ledger, false).loans.has(loanId);
 }
