@@ -153,3 +153,26 @@ test.describe('an existing rule', () => {
     await expect.poll(async () => (await user.sync()).recurringRules).toEqual([]);
   });
 });
+
+test('a rule that is rescheduled to a date whose posting was deleted posts again', async ({
+  app,
+  user,
+}) => {
+  const rule = await createWeeklyRule(user, getToday());
+  await app.open(user);
+  await app.tap('Post Rent');
+  await expect.poll(() => app.readStorage()).not.toContain('/outbox/');
+  await expect.poll(async () => (await user.sync()).transactions).toHaveLength(1);
+  await user.request('DELETE', `/transactions/${(await user.sync()).transactions[0].id}`);
+  for (const startDate of [getDate(30), getToday()])
+    await user.request('PATCH', `/recurring-rules/${rule.id}`, { startDate, nextDue: startDate });
+
+  await app.tap('Post Rent');
+
+  await expect
+    .poll(() => user.sync())
+    .toMatchObject({
+      transactions: [{ date: getToday() }],
+      recurringRules: [{ nextDue: getDate(7) }],
+    });
+});

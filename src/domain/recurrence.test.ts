@@ -6,6 +6,7 @@ import type { RecurringRule } from './records';
 import {
   buildPauseWrite,
   buildPostRequest,
+  buildRepostWrites,
   buildResumeWrite,
   buildSkipWrite,
   getNextDueDate,
@@ -204,3 +205,32 @@ test.each([
     expect(getRescheduledDueDate(rule, { startDate, frequency })).toBe(expected);
   },
 );
+
+describe('buildRepostWrites', () => {
+  const ledger = buildRuleLedger(rent);
+  const { write: post } = buildPostRequest(ledger, rent);
+  const postedLedger = previewWrites(ledger, post);
+  const generateId = () => 'new-id';
+
+  test('a Post that advanced its rule is not repeated', () => {
+    expect(buildRepostWrites(postedLedger, [post], generateId)).toEqual([]);
+  });
+
+  test('an ignored Post whose transaction exists becomes a Skip', () => {
+    const rescheduledLedger = { ...postedLedger, recurringRules: ledger.recurringRules };
+
+    expect(buildRepostWrites(rescheduledLedger, [post], generateId)).toMatchObject([
+      { collection: 'recurringRules', fields: { nextDue: '2027-08-01' } },
+    ]);
+  });
+
+  test('an ignored Post whose transaction was deleted gets a new id', () => {
+    expect(buildRepostWrites(ledger, [post], generateId)).toEqual([{ ...post, id: 'new-id' }]);
+  });
+
+  test('a Post that precedes an edit of its rule is not repeated', () => {
+    const edit = buildPauseWrite(ledger, rent);
+
+    expect(buildRepostWrites(ledger, [post, edit], generateId)).toEqual([]);
+  });
+});

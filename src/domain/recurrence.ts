@@ -9,12 +9,18 @@ import {
   toDateString,
   toLocalDate,
 } from './dates';
-import type { Ledger } from './ledger';
+import { findRecord, type Ledger } from './ledger';
 import { FREQUENCIES, type Frequency, type RecurringRule } from './records';
-import { EMPTY_TRANSACTION_FIELDS, findFields, type Fields, type RecordWrite } from './writes';
+import {
+  EMPTY_TRANSACTION_FIELDS,
+  findFields,
+  type Fields,
+  type RecordWrite,
+  type Write,
+} from './writes';
 
 export type Schedule = Pick<RecurringRule, 'startDate' | 'frequency'>;
-type ScheduleState = Schedule & Pick<RecurringRule, 'nextDue'>;
+export type ScheduleState = Schedule & Pick<RecurringRule, 'nextDue'>;
 
 export interface DueItem {
   rule: RecurringRule;
@@ -122,6 +128,29 @@ export function buildPostRequest(ledger: Ledger, rule: RecurringRule): PostReque
     write: { action: 'create', collection: 'transactions', id: transactionId, fields },
     clientRequestId,
   };
+}
+
+/**
+ * A rule that is rescheduled back to a posted date derives a request id that the server has seen, and
+ * ignores. Returns a write for each such Post among `acceptedWrites`, which `ledger` reflects: a Skip
+ * if the earlier transaction exists, and otherwise the same transaction under a new id.
+ */
+export function buildRepostWrites(
+  ledger: Ledger,
+  acceptedWrites: readonly Write[],
+  generateId: () => string,
+): RecordWrite[] {
+  const recordWrites = acceptedWrites.filter((write) => write.action !== 'saveProfile');
+  return recordWrites.flatMap((write, index) => {
+    if (write.collection !== 'transactions' || write.action !== 'create') return [];
+    const rule = ledger.recurringRules.get(write.fields.recurringId ?? '');
+    if (!rule || write.id !== getOccurrenceIds(rule.id, rule.nextDue).transactionId) return [];
+    // The Post took effect, and a later edit moved the rule back.
+    if (recordWrites.slice(index).some(({ id }) => id === rule.id)) return [];
+    return findRecord(ledger, 'transactions', write.id)
+      ? buildSkipWrite(ledger, rule)
+      : { ...write, id: generateId() };
+  });
 }
 
 export function buildSkipWrite(ledger: Ledger, rule: RecurringRule): RecordWrite {

@@ -23,6 +23,8 @@ export function RecurringRuleFormScreen({
   const context = useEntryContext();
   const rule = context.ledger.recurringRules.get(params?.id ?? '');
   const [defaultFields] = useState(() => buildDefaultRule(context, today));
+  // A refused write that recreates a rule must not offer its posted occurrences again.
+  const schedule = rule ?? (params?.preset && { ...defaultFields, ...params.preset });
   const confirmExchange = useConfirmExchange(context, rule?.template);
 
   const { form, values, isNew, remove, ...formActions } = useRecordForm({
@@ -30,7 +32,7 @@ export function RecurringRuleFormScreen({
     params,
     defaultFields,
     toValues: toRuleValues,
-    schema: createRuleSchema(context, rule, today),
+    schema: createRuleSchema(context, schedule, today),
     isPrivate: (entry, completeLedger) =>
       usesPrivateAccount(completeLedger, entry) ||
       usesPrivateAccount(
@@ -71,7 +73,7 @@ export function RecurringRuleFormScreen({
           />
         }
       >
-        <ScheduleFields rule={rule} values={values} editor={editor} />
+        <ScheduleFields rule={schedule} values={values} editor={editor} />
       </EntryFormFields>
       {rule && <PauseButton rule={rule} />}
     </FormSheet>

@@ -17,7 +17,7 @@ const FREQUENCY_OPTIONS = FREQUENCIES.map((frequency) => ({
 }));
 
 interface ScheduleFieldsProps {
-  rule: RecurringRule | undefined;
+  rule: Omit<RecurringRule, 'id' | 'createdAt' | 'template'> | undefined;
   values: RuleValues;
   editor: FormEditor<RuleValues>;
 }

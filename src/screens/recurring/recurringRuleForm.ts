@@ -10,7 +10,7 @@ import {
 } from '../../components/entry/entryValues';
 import { buildDefaultEntry } from '../../domain/entryDefaults';
 import { FREQUENCIES, type RecurringRule } from '../../domain/records';
-import { getRescheduledDueDate, type Schedule } from '../../domain/recurrence';
+import { getRescheduledDueDate, type Schedule, type ScheduleState } from '../../domain/recurrence';
 import type { Fields } from '../../domain/writes';
 import { t } from '../../locales';
 import { dateSchema } from '../../utils/fieldSchemas';
@@ -26,10 +26,10 @@ const ruleSchema = entrySchema
     error: t('recurring.endBeforeStart'),
   });
 
-/** `rule` is the current state of the edited rule, or undefined for a new one. */
+/** `rule` is the schedule of the edited or recreated rule, or undefined for a new one. */
 export function createRuleSchema(
   context: EntryContext,
-  rule: RecurringRule | undefined,
+  rule: ScheduleState | undefined,
   today: string,
 ): z.ZodType<Partial<RuleFields>, RuleValues> {
   return z
@@ -48,7 +48,7 @@ export function createRuleSchema(
     }));
 }
 
-export function getDueDateAfterSave(rule: RecurringRule | undefined, schedule: Schedule): string {
+export function getDueDateAfterSave(rule: ScheduleState | undefined, schedule: Schedule): string {
   return rule ? getRescheduledDueDate(rule, schedule) : schedule.startDate;
 }
 

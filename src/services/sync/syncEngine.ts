@@ -4,6 +4,7 @@ import { OutboxSender, type FailedWrite } from './outboxSender';
 import type { OutboxEntry } from '../../database/outbox';
 import { TaskQueue } from '../../database/taskQueue';
 import type { Ledger } from '../../domain/ledger';
+import { buildRepostWrites } from '../../domain/recurrence';
 import type { Write } from '../../domain/writes';
 import { ApiError, REQUEST_TIMEOUT_MS } from '../api/client';
 
@@ -161,11 +162,14 @@ export class SyncEngine {
   }
 
   private async downloadChanges(): Promise<void> {
-    const { outbox, onConfirmed } = this.options;
+    const { cache, outbox, onConfirmed, generateId } = this.options;
     await this.downloader.downloadChanges();
     // Nothing was sent during the download, so the cache now reflects every accepted write.
     const acceptedEntries = this.sender.listAcceptedEntries();
     if (acceptedEntries.length > 0) {
+      const writes = acceptedEntries.map(({ write }) => write);
+      for (const write of buildRepostWrites(cache.ledger, writes, generateId))
+        await this.enqueue(write, generateId());
       await onConfirmed(this.sender.acceptedRequestIds);
       await outbox.remove(acceptedEntries);
     }
