@@ -7,6 +7,12 @@ const chromiumPath =
   process.env.CHROMIUM_PATH ??
   execSync('command -v chromium || command -v chromium-browser').toString().trim();
 
+// In this zone the run starts at about noon, so "today" cannot change during a test. The worker
+// processes inherit it. Etc/GMT names have the opposite sign to their offset.
+const hoursAfterNoon = new Date().getUTCHours() - 12;
+process.env.E2E_TIME_ZONE ??= `Etc/GMT${hoursAfterNoon < 0 ? '' : '+'}${hoursAfterNoon}`;
+process.env.TZ = process.env.E2E_TIME_ZONE;
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
@@ -20,6 +26,7 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    timezoneId: process.env.E2E_TIME_ZONE,
     actionTimeout: 15_000,
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
