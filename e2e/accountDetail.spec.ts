@@ -104,3 +104,14 @@ test('deleting an account with a transfer to a private one needs the PIN first',
 
   await expect(page.getByRole('alertdialog')).toContainText('balance of “Gift fund” will change');
 });
+
+test('marking an overdrawn account as a debt keeps its balance', async ({ app, user, page }) => {
+  await user.request('PATCH', `/accounts/${account.id}`, { openingBalanceMinor: -500_00 });
+  await openDetail(app, user);
+
+  await app.tap('Edit');
+  await app.toggle('This is money I owe');
+  await app.save();
+
+  await expect(page.getByTestId('account-balance')).toHaveText('−500.00 EUR');
+});

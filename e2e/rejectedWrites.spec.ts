@@ -86,3 +86,22 @@ test('an unreadable entry is discarded after a confirmation', async ({ app, user
   await expect(app.getText('Nothing to fix')).toBeVisible();
   expect(await app.readStorage()).not.toContain('/outbox/');
 });
+
+test('an account whose currency left the profile is saved in another', async ({ app, user }) => {
+  await app.open(user);
+  await app.tap('Add your first account');
+  await app.goOffline();
+  await app.select('Home · PHP');
+  await app.fill('Name', 'Wallet');
+  await app.save();
+  await user.request('PUT', '/profile', { hostCurrency: 'EUR', homeCurrency: null });
+  await app.goOnline();
+
+  await app.tap('1 not saved');
+  await app.tap('Reopen: Wallet');
+  await expect(app.getText(/^You no longer use PHP/)).toBeVisible();
+  await app.select('Host · EUR');
+  await app.save();
+
+  expect((await user.sync()).accounts).toMatchObject([{ name: 'Wallet', currency: 'EUR' }]);
+});

@@ -9,5 +9,6 @@ export const validation = {
   amountTooLarge: 'The most you can enter is %{limit}.',
   dateOutOfRange: 'Choose a date from 1970 to 2099.',
   emailInvalid: 'Enter an e-mail address, such as you@example.com.',
+  currencyRemoved: 'You no longer use %{currency}. Choose a currency above.',
   accountRequired: 'Choose an account.',
 };

@@ -44,9 +44,15 @@ export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>): ReactE
     if (isPrivate) form.setValue('shared', false);
     form.setValue('private', isPrivate);
   };
+  // An overdrawn balance becomes an amount owed, and not a credit.
+  const changeLiability = (isLiability: boolean): void => {
+    form.setValue('isLiability', isLiability);
+    if (isLiability && !values.isLiability) form.setValue('isBalanceNegative', false);
+  };
+
   const changeType = (type: AccountType): void => {
     form.setValue('type', type);
-    if (isNew) form.setValue('isLiability', type === 'card');
+    if (isNew) changeLiability(type === 'card');
   };
   return (
     <FormSheet
@@ -79,6 +85,7 @@ export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>): ReactE
         {...useField(form, 'isLiability')}
         label={t('accounts.isLiability')}
         hint={t('accounts.isLiabilityHint')}
+        onChange={changeLiability}
       />
       <SwitchField
         {...useField(form, 'shared')}

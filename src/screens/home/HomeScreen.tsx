@@ -14,7 +14,8 @@ import { DueRecurringItems } from '../recurring/DueRecurringItems';
 import { PasskeyOffer } from '../security/PasskeyOffer';
 
 export function HomeScreen(): ReactElement {
-  const hasAccounts = useLedger().accounts.size > 0;
+  const { accounts, budgets } = useLedger();
+  const hasAccounts = accounts.size > 0;
   return (
     <ScrollScreen summary={<NetWorthSummary hasAccounts={hasAccounts} />}>
       <PasskeyOffer />
@@ -30,7 +31,10 @@ export function HomeScreen(): ReactElement {
           </Card>
         </>
       ) : (
-        <NoAccountsState />
+        <>
+          <NoAccountsState />
+          {budgets.size > 0 && <Shortcuts />}
+        </>
       )}
     </ScrollScreen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 
 import { FigurePanel, FigureRow } from '../../components/FigurePanel';
@@ -19,12 +19,7 @@ import { useRecordForm } from '../../hooks/useRecordForm';
 import { useLedger, useToday } from '../../hooks/useUserState';
 import { t } from '../../locales';
 import type { ScreenProps } from '../../navigation/types';
-import {
-  accountIdSchema,
-  createAmountSchema,
-  dateSchema,
-  readAmountInput,
-} from '../../utils/fieldSchemas';
+import { createAmountSchema, dateSchema, readAmountInput } from '../../utils/fieldSchemas';
 import { formatMoney } from '../../utils/format';
 
 export function PrepaymentFormScreen({
@@ -38,6 +33,10 @@ export function PrepaymentFormScreen({
 function PrepaymentForm({ status }: { status: LoanStatus }): ReactElement {
   const { loan, remainingMinor } = status;
   const { currency } = loan;
+  const { accounts } = useLedger();
+  const accountIdSchema = z
+    .string()
+    .refine((id) => accounts.has(id), t('validation.accountRequired'));
   const amountSchema = createAmountSchema().refine(
     (amountMinor) => amountMinor <= remainingMinor,
     t('loans.exceedsBalance', { amount: formatMoney(remainingMinor, currency) }),
@@ -55,10 +54,9 @@ function PrepaymentForm({ status }: { status: LoanStatus }): ReactElement {
     isPrivate: ({ accountId }, ledger) => ledger.accounts.get(accountId)?.private ?? false,
   });
   // The balance includes this payment as soon as it is queued, so it must not be counted twice.
-  const preview = previewPrepayment(
-    status,
-    formActions.isSaving ? 0 : (readAmountInput(values.amountMinor) ?? 0),
-  );
+  const [statusBeforeSave, setStatusBeforeSave] = useState(status);
+  if (!formActions.isSaving && statusBeforeSave !== status) setStatusBeforeSave(status);
+  const preview = previewPrepayment(statusBeforeSave, readAmountInput(values.amountMinor) ?? 0);
 
   return (
     <FormSheet title={t('loans.payExtra')} formActions={formActions}>
