@@ -17,12 +17,16 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.tsx'],
+  // Animations and retries advance only while a test waits, so none outlives its test.
+  fakeTimers: { enableGlobally: true },
   setupFilesAfterEnv: ['<rootDir>/src/testing/setupNativeMocks.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
 }));
 
 module.exports = {
   testTimeout: 60_000,
+  // One for each platform's transforms, which take most of a first run. More would repeat them.
+  maxWorkers: 2,
   projects: [
     {
       displayName: 'logic',

@@ -22,9 +22,7 @@ export async function renderApp(records: LedgerRecords = {}, device = createFake
   );
   await cache.store(buildChanges(records), { cursor: 'cursor', resetCount: 0, isComplete: true });
 
-  const { App, controller, navigationRef } = createApp({ apiUrl: 'http://localhost', device });
-  controllers.push(controller);
-  render(<App />);
+  const { controller, navigationRef } = await mountApp(device);
   await screen.findByText('Net worth');
   const navigate = (name, params?) => act(async () => navigationRef.navigate(name, params));
   return {
@@ -34,4 +32,17 @@ export async function renderApp(records: LedgerRecords = {}, device = createFake
     navigate,
     session: controller.store.getState().session,
   };
+}
+
+export async function renderSignedOutApp() {
+  await mountApp(createFakeDevice());
+  await screen.findByLabelText('E-mail');
+}
+
+async function mountApp(device) {
+  const { App, controller, navigationRef } = createApp({ apiUrl: 'http://localhost', device });
+  controllers.push(controller);
+  render(<App />);
+  await act(async () => undefined);
+  return { controller, navigationRef };
 }

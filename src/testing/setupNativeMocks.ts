@@ -4,6 +4,17 @@ import 'react-native-gesture-handler/jestSetup';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React and React Native report most misuse only on the console.
+let consoleError: jest.SpyInstance;
+beforeEach(() => {
+  consoleError = jest.spyOn(console, 'error');
+});
+afterEach(() => {
+  const messages = consoleError.mock.calls.map(([message]) => String(message));
+  consoleError.mockRestore();
+  expect(messages).toEqual([]);
+});
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -18,6 +29,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
 
 // FlashList's own jestSetup.js does not load in this version.
