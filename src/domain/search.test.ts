@@ -3,6 +3,7 @@ import {
   buildAccount,
   buildCategory,
   buildLedger,
+  buildLoan,
   buildPayee,
   buildTransaction,
 } from '../testing/factories';
@@ -62,4 +63,11 @@ test.each([
   ['ガス', 'カス', false],
 ])('the note %j with the query %j gives %j', (note, query, expected) => {
   expect(createSearchPredicate(ledger, query)(buildTransaction(bank, { note }))).toBe(expected);
+});
+
+test('a loan payment matches the name of its loan, which is the title of its row', () => {
+  const loan = buildLoan(bank, { name: 'Car loan' });
+  const isMatch = createSearchPredicate(buildLedger({ loans: [loan] }), 'car');
+
+  expect(isMatch(buildTransaction(bank, { loanId: loan.id }))).toBe(true);
 });

@@ -32,15 +32,17 @@ export function foldText(text: string): string {
     .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter]!);
 }
 
-/** Each word of `query` must match the payee, the note, the category or an amount. */
+type SearchedRecords = Pick<Ledger, 'categories' | 'payees' | 'loans'>;
+
+/** Each word of `query` must match the payee, the loan, the note, the category or an amount. */
 export function createSearchPredicate(
-  { categories, payees }: Pick<Ledger, 'categories' | 'payees'>,
+  records: SearchedRecords,
   query: string,
 ): TransactionPredicate {
   const foldedQuery = foldText(query).trim();
   // An amount may be grouped with spaces, as in `1 234,50`.
   const terms = listAmountRanges(foldedQuery).length > 0 ? [foldedQuery] : foldedQuery.split(/\s+/);
-  return combinePredicates(terms.map((term) => createTermPredicate(categories, payees, term)));
+  return combinePredicates(terms.map((term) => createTermPredicate(records, term)));
 }
 
 /** Returns a predicate that requires all of `predicates`, of which there is at least one. */
@@ -49,12 +51,12 @@ export function combinePredicates(predicates: TransactionPredicate[]): Transacti
 }
 
 function createTermPredicate(
-  categories: Ledger['categories'],
-  payees: Ledger['payees'],
+  { categories, payees, loans }: SearchedRecords,
   term: string,
 ): TransactionPredicate {
   const containsTerm = (text: string): boolean => foldText(text).includes(term);
   const payeeIds = collectIds(payees, ({ name }) => containsTerm(name));
+  const loanIds = collectIds(loans, ({ name }) => containsTerm(name));
   const namedIds = collectIds(categories, ({ name }) => containsTerm(name));
   const categoryIds = collectIds(
     categories,
@@ -64,8 +66,9 @@ function createTermPredicate(
   const isInRange = (amountMinor: number | null): boolean =>
     amountMinor !== null && ranges.some(([min, max]) => amountMinor >= min && amountMinor <= max);
 
-  return ({ payeeId, categoryId, note, amountMinor, toAmountMinor }) =>
+  return ({ payeeId, loanId, categoryId, note, amountMinor, toAmountMinor }) =>
     payeeIds.has(payeeId) ||
+    loanIds.has(loanId) ||
     categoryIds.has(categoryId) ||
     (note !== '' && containsTerm(note)) ||
     (ranges.length > 0 && (isInRange(amountMinor) || isInRange(toAmountMinor)));

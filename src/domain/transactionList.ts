@@ -81,6 +81,7 @@ function listMatchesByMonth(
   const isMatch = getPredicate(
     ledger.categories,
     query ? ledger.payees : null,
+    query ? ledger.loans : null,
     filter.accountId,
     filter.accountIds,
     filter.categoryId,
@@ -105,6 +106,7 @@ const getPredicate = memoizeByReference(
   (
     categories: Ledger['categories'],
     payees: Ledger['payees'] | null,
+    loans: Ledger['loans'] | null,
     accountId: TransactionFilter['accountId'],
     accountIds: TransactionFilter['accountIds'],
     categoryId: TransactionFilter['categoryId'],
@@ -122,7 +124,8 @@ const getPredicate = memoizeByReference(
     if (categoryId) predicates.push(createCategoryPredicate(categories, categoryId));
     if (currency) predicates.push((row) => row.currency === currency);
     if (type) predicates.push((row) => row.type === type);
-    if (payees && query) predicates.push(createSearchPredicate({ categories, payees }, query));
+    if (payees && loans && query)
+      predicates.push(createSearchPredicate({ categories, payees, loans }, query));
     return predicates.length > 0 ? combinePredicates(predicates) : null;
   },
 );
