@@ -1,8 +1,6 @@
-import { listAccounts } from './accounts';
 import { getBalances } from './balances';
 import type { Ledger } from './ledger';
-import { memoizeByReference } from './memoize';
-import type { Account, Entry, Loan, Transaction } from './records';
+import type { Account, Entry, Loan } from './records';
 import { filterTransactions } from './transactionList';
 import { EMPTY_TRANSACTION_FIELDS, type TransactionFields } from './writes';
 
@@ -13,16 +11,6 @@ export interface DeletionImpact {
   affectedAccounts: Account[];
   /** While such a loan exists, the account can only be archived. */
   blockingLoans: Loan[];
-}
-
-/** Returns the account of the latest manual entry, or else the first one. It is never archived. */
-export function findLastUsedAccount(ledger: Ledger): Account | undefined {
-  const [latest] = [...ledger.transactionsByMonth.values()]
-    .flatMap((transactions) => findLatestManualEntry(transactions, ledger.accounts) ?? [])
-    .sort((left, right) => right.createdAt - left.createdAt);
-  return latest
-    ? ledger.accounts.get(latest.accountId)
-    : listAccounts(ledger).find(({ account }) => !account.archived)?.account;
 }
 
 /** An account in use keeps its currency. Pass the complete ledger, since private records count. */
@@ -104,18 +92,6 @@ export function buildAdjustmentFields(
     isAdjustment: true,
   };
 }
-
-const findLatestManualEntry = memoizeByReference(
-  (transactions: readonly Transaction[], accounts: Ledger['accounts']) => {
-    let latest: Transaction | undefined;
-    for (const row of transactions) {
-      if (latest && row.createdAt <= latest.createdAt) continue;
-      const isManual = !row.isAdjustment && row.recurringId === null && row.loanId === null;
-      if (isManual && accounts.get(row.accountId)?.archived === false) latest = row;
-    }
-    return latest;
-  },
-);
 
 /** Returns the transactions and templates that use `accountId`, or all of them if it is null. */
 function listEntries(ledger: Ledger, accountId: string | null): Entry[] {
