@@ -85,7 +85,7 @@ async function createLedger(user) {
       amountMinor: 1_900_000_00,
     },
   });
-  return { euros, expense };
+  return { main, expense };
 }
 
 /** Returns all text, labels and input values in the page, covered screens included. */
@@ -281,4 +281,19 @@ test('a draft whose account became private is set aside until unlocking', async 
   await unlock(app);
   await visitRoute(app, { name: 'TransactionForm' });
   await expect(app.getField('Note')).toHaveValue('SENTINEL draft');
+});
+
+test('locking closes a confirmation that names a private account', async ({ app, user, page }) => {
+  const { main } = await createLedger(user);
+  await app.open(user);
+  await app.getText('Net worth').waitFor();
+  await unlock(app);
+  await visitRoute(app, { name: 'AccountDetail', params: { id: main.id } });
+  await app.tap('Delete');
+  await page.getByText(/“SENTINEL loan paid in private”/).waitFor();
+
+  await lock(app);
+
+  await expect(app.getButton('Delete')).toBeEnabled();
+  expect(await readPageText(page)).not.toMatch(LEAK);
 });

@@ -1,4 +1,4 @@
-import type { EntryContext } from './entryValues';
+import { usesPrivateAccount, type EntryContext } from './entryValues';
 import { getOtherCurrency } from '../../domain/accounts';
 import { convertCurrency, findRateOn } from '../../domain/rates';
 import { assessExchange } from '../../domain/transfers';
@@ -12,12 +12,13 @@ import { formatMoney } from '../../utils/format';
  * to whether saving may go on. The amounts of `stored` were accepted before, and pass unasked.
  */
 export function useConfirmExchange(
-  { profile, rateHistory }: EntryContext,
+  { ledger, profile, rateHistory }: EntryContext,
   stored: Pick<EntryFields, 'amountMinor' | 'toAmountMinor' | 'currency'> | undefined,
 ): (fields: EntryFields, rateDate: string) => Promise<boolean> {
   const confirm = useConfirm();
 
-  return async ({ amountMinor, currency, toAmountMinor }, rateDate) => {
+  return async (fields, rateDate) => {
+    const { amountMinor, currency, toAmountMinor } = fields;
     const toCurrency = getOtherCurrency(profile, currency);
     const isUnchanged =
       stored?.amountMinor === amountMinor &&
@@ -31,11 +32,14 @@ export function useConfirmExchange(
     if (expectedMinor === null || !assessExchange(exchange, rate).isImplausible) return true;
     return confirm({
       title: t('entry.implausibleTitle'),
-      message: t('entry.implausibleMessage', {
-        sent: formatMoney(amountMinor, currency),
-        expected: formatMoney(expectedMinor, toCurrency),
-        received: formatMoney(toAmountMinor, toCurrency),
-      }),
+      // A system alert stays on screen after locking, so it must hold no private amount.
+      message: usesPrivateAccount(ledger, fields)
+        ? t('entry.implausiblePrivateMessage')
+        : t('entry.implausibleMessage', {
+            sent: formatMoney(amountMinor, currency),
+            expected: formatMoney(expectedMinor, toCurrency),
+            received: formatMoney(toAmountMinor, toCurrency),
+          }),
       confirmLabel: t('entry.implausibleConfirm'),
       isDestructive: false,
     });

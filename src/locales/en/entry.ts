@@ -3,7 +3,7 @@ export const entry = {
   editTitle: 'Edit transaction',
   newPaymentTitle: 'Record payment',
   editPaymentTitle: 'Edit loan payment',
-  adjustmentTitle: 'Edit adjustment',
+  adjustmentTitle: 'Balance adjustment',
   adjustmentHints: {
     income: 'This raises the balance, and does not count as income.',
     expense: 'This lowers the balance, and does not count as spending.',
@@ -33,6 +33,7 @@ export const entry = {
   implausibleTitle: 'Is this right?',
   implausibleMessage:
     'At the reference rate, %{sent} is about %{expected}. You entered %{received}.',
+  implausiblePrivateMessage: 'The amount received is far from what the reference rate gives.',
   implausibleConfirm: 'Yes, save',
   interest: 'Interest',
   principalPart: '%{amount} of this payment repays the loan.',

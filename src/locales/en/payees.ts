@@ -8,7 +8,8 @@ export const payees = {
   name: 'Name',
   renameHint: 'The new name appears on all of its transactions.',
   forget: 'Forget payee',
-  forgetTitle: 'Forget “%{name}”?',
+  // The name may be private, and a system alert stays on screen after locking.
+  forgetTitle: 'Forget this payee?',
   forgetMessage:
     'Its transactions and recurring items are kept, without a payee. It is no longer suggested.',
   forgetConfirm: 'Forget',

@@ -18,7 +18,7 @@ export function AccountActions({ account }: { account: Account }): ReactElement 
   const { id: accountId, currency, archived } = account;
   const navigation = useNavigation();
   const color = useCurrencyColor(currency);
-  const { toggleArchived, remove, isBusy } = useAccountActions(account);
+  const { toggleArchived, remove, isBusy, sheet } = useAccountActions(account);
   return (
     <Row gap="xs" align="flex-start">
       {!archived && (
@@ -53,6 +53,7 @@ export function AccountActions({ account }: { account: Account }): ReactElement 
         disabled={isBusy}
         onPress={remove}
       />
+      {sheet}
     </Row>
   );
 }

@@ -31,7 +31,9 @@ export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>): ReactE
     toValues: toAccountValues,
     schema: accountFormSchema,
     isPrivate: (account, { accounts }) =>
-      account.private || accounts.get(route.params?.id ?? '')?.private === true,
+      account.private ||
+      route.params?.preset?.private === true ||
+      accounts.get(route.params?.id ?? '')?.private === true,
   });
   const isCurrencyFixed = useUserState((state) =>
     isAccountInUse(selectCompleteLedger(state), recordId),

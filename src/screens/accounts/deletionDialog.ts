@@ -3,7 +3,7 @@ import type { DeletionImpact } from '../../domain/accountUsage';
 import type { Account } from '../../domain/records';
 import { t } from '../../locales';
 
-type DeletionChoice = 'archive' | 'delete';
+export type DeletionChoice = 'archive' | 'delete';
 
 /** Says what deleting `account` takes with it. An account that a loan uses can only be archived. */
 export function buildDeletionDialog(

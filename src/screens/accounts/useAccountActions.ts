@@ -1,4 +1,7 @@
-import { buildDeletionDialog } from './deletionDialog';
+import type { ReactElement } from 'react';
+
+import { buildDeletionDialog, type DeletionChoice } from './deletionDialog';
+import { usePrivateDialog } from './usePrivateDialog';
 import { useDevice, useSession } from '../../context/AppContext';
 import { getDeletionImpact, isLinkedToPrivateRecords } from '../../domain/accountUsage';
 import type { Account } from '../../domain/records';
@@ -15,11 +18,13 @@ interface AccountActions {
   toggleArchived: () => void;
   remove: () => void;
   isBusy: boolean;
+  sheet: ReactElement | null;
 }
 
 export function useAccountActions(account: Account): AccountActions {
   const { store } = useSession();
   const { dialogs } = useDevice();
+  const privateDialog = usePrivateDialog<DeletionChoice>();
   const submitWrite = useSubmitWrite();
   const requireUnlock = useRequireUnlock();
   const target = {
@@ -37,18 +42,16 @@ export function useAccountActions(account: Account): AccountActions {
       },
     );
 
-  const unlockIfLinked = async (): Promise<boolean> =>
-    !isLinkedToPrivateRecords(selectCompleteLedger(store.getState()), account.id) ||
-    requireUnlock();
-
   const archiveAction = useAsyncAction(() => setArchived(!account.archived));
   const removeAction = useAsyncAction(async () => {
-    if (!(await unlockIfLinked())) return;
+    const isLinked = isLinkedToPrivateRecords(selectCompleteLedger(store.getState()), account.id);
+    if (isLinked && !(await requireUnlock())) return;
     const impact = getDeletionImpact(selectVisibleLedger(store.getState()), account.id);
-    const choice = await dialogs.choose(buildDeletionDialog(account, impact));
+    const choice = await (isLinked ? privateDialog : dialogs).choose(
+      buildDeletionDialog(account, impact),
+    );
     if (choice === 'archive') await setArchived(true);
-    // The private space may have locked while the dialog was open.
-    if (choice === 'delete' && (await unlockIfLinked())) {
+    if (choice === 'delete') {
       await submitWrite(
         { ...target, action: 'delete' },
         { onQueued: async () => showToast('success', t('accountDetail.deletion.done')) },
@@ -60,5 +63,6 @@ export function useAccountActions(account: Account): AccountActions {
     toggleArchived: archiveAction.run,
     remove: removeAction.run,
     isBusy: archiveAction.isRunning || removeAction.isRunning,
+    sheet: privateDialog.sheet,
   };
 }

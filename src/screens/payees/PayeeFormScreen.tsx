@@ -16,7 +16,7 @@ export function PayeeFormScreen({ route: { params } }: ScreenProps<'PayeeForm'>)
   const ledger = useLedger();
   const isNameAvailable = (name: string): boolean =>
     [undefined, params.id].includes(findPayeeByName(ledger, name)?.id);
-  const { form, recordId, isNew, remove, ...formActions } = useRecordForm({
+  const { form, isNew, remove, ...formActions } = useRecordForm({
     collection: 'payees',
     params,
     defaultFields: { name: '' },
@@ -26,7 +26,7 @@ export function PayeeFormScreen({ route: { params } }: ScreenProps<'PayeeForm'>)
 
   const forgetPayee = (): void =>
     remove({
-      title: t('payees.forgetTitle', { name: ledger.payees.get(recordId)?.name ?? '' }),
+      title: t('payees.forgetTitle'),
       message: t('payees.forgetMessage'),
       confirmLabel: t('payees.forgetConfirm'),
     });
