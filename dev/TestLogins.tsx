@@ -42,7 +42,8 @@ export function TestLogins({ controller }: { controller: AppController }): React
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    top: (initialWindowMetrics?.insets.top ?? 0) + 8,
+    // A browser has no initial metrics, so it gets the height of a phone's status bar.
+    top: (initialWindowMetrics?.insets.top ?? 44) + 8,
     right: 8,
     flexDirection: 'row',
     gap: 8,

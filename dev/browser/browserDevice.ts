@@ -5,6 +5,7 @@ import { browserFileSharing } from './browserFileSharing';
 import { openBrowserFileStore } from './browserFileStore';
 import { browserPasskeys } from './browserPasskeys';
 import { browserPhotoPicker } from './browserPhotoPicker';
+import { installPreviewFontScale } from './previewFontScale';
 import { installPreviewStyles } from './previewStyles';
 import packageJson from '../../package.json';
 import { createCommonAdapters } from '../../src/device/commonAdapters';
@@ -13,6 +14,7 @@ import type { Device } from '../../src/device/types';
 /** Stand-ins for the adapters that need a phone. */
 export function createBrowserDevice(apiUrl: string): Device {
   installPreviewStyles();
+  installPreviewFontScale();
   return {
     ...createCommonAdapters(apiUrl),
     deviceName: 'Browser',

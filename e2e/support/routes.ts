@@ -1,5 +1,7 @@
 // Visits every route that the navigator has registered, so a new screen is covered without being listed.
-import { getToday } from './api';
+import type { Page } from '@playwright/test';
+
+import { getToday, type ApiUser } from './api';
 import type { App } from './app';
 
 export interface RouteVisit {
@@ -57,6 +59,29 @@ export async function listRouteVisits(app: App, records, sharedAccount?): Promis
   );
 }
 
+/** Lists every route, with one visible record of each collection and one transfer. */
+export async function listSampleVisits(app: App, user: ApiUser) {
+  const records = await user.sync();
+  const accounts = records.accounts.filter((account) => !account.private);
+  const isVisible = (accountId) => !accountId || accounts.some(({ id }) => id === accountId);
+  const selectFirst = (items) =>
+    items
+      .filter((item) => [(item.template ?? item).accountId, item.toAccountId].every(isVisible))
+      .slice(0, 1);
+  const selectTransaction = (type) =>
+    selectFirst(records.transactions.filter((transaction) => transaction.type === type));
+  const [expense] = selectTransaction('expense');
+  return listRouteVisits(app, {
+    accounts: selectFirst(accounts),
+    transactions: ['expense', 'transfer'].flatMap(selectTransaction),
+    categories: records.categories.filter(({ id }) => id === expense?.categoryId),
+    budgets: selectFirst(records.budgets),
+    loans: selectFirst(records.loans),
+    recurringRules: selectFirst(records.recurringRules),
+    payees: selectFirst(records.payees),
+  });
+}
+
 /** Opens the route above a fresh tab navigator, and waits until it has been painted. */
 export async function visitRoute(app: App, { name, params }: Omit<RouteVisit, 'label'>) {
   const routes =
@@ -66,12 +91,15 @@ export async function visitRoute(app: App, { name, params }: Omit<RouteVisit, 'l
           { name: 'Tabs', params: { screen: 'Shared' } },
           { name, params },
         ];
-  await app.page.evaluate(
-    async (state) => {
-      globalThis.twoShores.navigationRef.resetRoot(state);
-      // A list measures itself in one frame, and renders its rows in the following ones.
-      for (let frame = 0; frame < 5; frame++) await new Promise(requestAnimationFrame);
-    },
-    { routes },
-  );
+  await app.page.evaluate((state) => globalThis.twoShores.navigationRef.resetRoot(state), {
+    routes,
+  });
+  await waitForPaint(app.page);
+}
+
+/** A list measures itself in one frame, and renders its rows in the following ones. */
+export function waitForPaint(page: Page) {
+  return page.evaluate(async () => {
+    for (let frame = 0; frame < 5; frame++) await new Promise(requestAnimationFrame);
+  });
 }
