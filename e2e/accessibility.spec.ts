@@ -20,16 +20,20 @@ async function inspectRoutes(app: App, user, inspect: () => Promise<string[]>) {
   return findings;
 }
 
-async function listViolations(builder: AxeBuilder) {
+function createAxeBuilder(page) {
   // Legacy mode skips a blank page per run, which only cross-origin frames need.
-  const { violations } = await builder.setLegacyMode().analyze();
+  return new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+}
+
+async function listViolations(builder: AxeBuilder) {
+  const { violations } = await builder.analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
   );
 }
 
 test('every route has valid roles, labels and contrast in light mode', async ({ app, page }) => {
-  const builder = new AxeBuilder({ page }).withTags(WCAG_TAGS).disableRules(WEB_ONLY_RULES);
+  const builder = createAxeBuilder(page).withTags(WCAG_TAGS).disableRules(WEB_ONLY_RULES);
 
   const findings = await inspectRoutes(app, await signInDemoUser(), () => listViolations(builder));
 
@@ -38,7 +42,7 @@ test('every route has valid roles, labels and contrast in light mode', async ({ 
 
 test('every route has enough contrast in dark mode', async ({ app, page }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
-  const builder = new AxeBuilder({ page }).withRules('color-contrast');
+  const builder = createAxeBuilder(page).withRules('color-contrast');
 
   const findings = await inspectRoutes(app, await signInDemoUser(), () => listViolations(builder));
 

@@ -1,5 +1,7 @@
 const PREVIEW_CSS = `
   [role='switch'] > [aria-hidden] > div > div:nth-child(2) { background: #fff !important; }
+  [role='switch'] input { display: none; }
+  option { color: CanvasText; }
   input:focus, textarea:focus { outline: none; }
   dialog { width: 270px; padding: 20px 0 0; border: 0; border-radius: 16px; text-align: center; font: 13px system-ui; }
   dialog::backdrop { background: #0006; }

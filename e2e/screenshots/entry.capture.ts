@@ -28,8 +28,10 @@ test('states: pickers, transfer and receipt', async ({ app, page }) => {
   await app.tap('Remove');
 
   await app.select('Transfer');
+  await app.choose('From', 'Main account');
   await app.choose('To', 'Household');
   await app.fill('Amount received', '51480');
+  await app.tap('Transfer app');
   await captureScreen(app, 'states/transfer-with-cost');
 });
 
@@ -72,7 +74,7 @@ test('states: offline and Not saved', async ({ app, user }) => {
   await captureScreen(app, 'states/offline-pending');
 
   await visitRoute(app, { name: 'Devices' });
-  await app.getButton('Retry').waitFor();
+  await app.getButton('Try again').waitFor();
   await captureScreen(app, 'states/offline-devices');
 
   await visitRoute(app, { name: 'Tabs' });

@@ -3,7 +3,10 @@ import type { Page } from '@playwright/test';
 
 /** Call before opening the app. The preview then reports `fontScale` in its window dimensions. */
 export function setFontScale(page: Page, fontScale: number) {
-  return page.addInitScript((value) => localStorage.setItem('dev/fontScale', value), `${fontScale}`);
+  return page.addInitScript(
+    (value) => localStorage.setItem('dev/fontScale', value),
+    `${fontScale}`,
+  );
 }
 
 /** Enlarges each rendered text once, within its `allowFontScaling` and `maxFontSizeMultiplier`. */

@@ -28,7 +28,7 @@ test('states: first download and Setup', async ({ app, page }) => {
   await captureScreen(app, 'states/first-download');
 
   requestFailure();
-  await app.getButton('Retry').waitFor();
+  await app.getButton('Try again').waitFor();
   await captureScreen(app, 'states/first-download-failed');
 
   await page.unrouteAll();
@@ -50,6 +50,7 @@ test('states: crash and start failure', async ({ app, user, page }) => {
   await app.getButton('Settings').waitFor({ state: 'detached' });
   await captureScreen(app, 'states/crash');
 
+  await app.tap('Back to Home');
   await page.evaluate(() => globalThis.twoShores.controller.store.setState({ status: 'failed' }));
   await captureScreen(app, 'states/start-failed');
 });

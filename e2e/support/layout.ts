@@ -15,6 +15,12 @@ export function listSmallTargets(page: Page) {
   return locateExposed(page, CONTROL_SELECTOR).evaluateAll(
     (controls: HTMLElement[], minSize) =>
       controls
+        // A tap anywhere on the box around a text input focuses the input.
+        .map(
+          (control) =>
+            (control.matches('input') && control.closest<HTMLElement>('[tabindex="-1"]')) ||
+            control,
+        )
         .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
         .map(
           ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import type { Account } from '../domain/records';
 import { useCurrencyColor } from '../hooks/useUserState';
 import { t } from '../locales';
-import { Amount } from './Amount';
 import { Card } from './Card';
+import { FigureCaption, FigureLayout, RowAmount } from './FigureLayout';
 import { EmbossedIconDisc } from './Icon';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { ACCOUNT_ICONS } from '../theme/icons';
 import { radius, spacing } from '../theme/tokens';
@@ -35,7 +35,14 @@ export function AccountCard({
         icon={ACCOUNT_ICONS[account.type]}
         color={account.isLiability ? 'danger' : currencyColor}
       />
-      <Column fill gap="xxs">
+      <FigureLayout
+        figures={
+          <>
+            <RowAmount amountMinor={balanceMinor} size="medium" />
+            {caption && <FigureCaption>{caption}</FigureCaption>}
+          </>
+        }
+      >
         <Text variant="accountName" numberOfLines={2}>
           {account.name}
         </Text>
@@ -45,15 +52,7 @@ export function AccountCard({
           </Text>
           {children}
         </Row>
-      </Column>
-      <Column align="flex-end" style={styles.balance}>
-        <Amount amountMinor={balanceMinor} size="medium" maxWidthRatio={0.36} />
-        {caption && (
-          <Text variant="small" color="textSecondary" align="right">
-            {caption}
-          </Text>
-        )}
-      </Column>
+      </FigureLayout>
     </Card>
   );
 }
@@ -67,5 +66,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
     borderRadius: radius.accountCard,
   },
-  balance: { maxWidth: '48%' },
 });

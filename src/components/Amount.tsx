@@ -11,10 +11,14 @@ const FONT_SIZES = { hero: 36, large: 28, medium: 20, row: 17, small: 15 };
 
 // Widths of the figure font's widest glyphs, as fractions of the font size.
 const DIGIT_WIDTH = 0.67;
+const DIGIT_ONE_WIDTH = 0.42;
 const SEPARATOR_WIDTH = 0.26;
-const CODE_WIDTH = 2.4;
+const CODE_CHARACTER_WIDTH = 0.6;
 
-interface AmountProps {
+/** An amount that can wrap shrinks to this fraction of its size before it does. */
+const MIN_INLINE_SCALE = 0.8;
+
+export interface AmountProps {
   amountMinor: number;
   /** Shown in smaller type after the number. */
   currency?: string;
@@ -23,10 +27,12 @@ interface AmountProps {
   signDisplay?: SignDisplay;
   /** The share of the window's width above which the amount shrinks. */
   maxWidthRatio?: number;
+  /** The share of the window's width that the amount gets on a line of its own, if it can wrap. */
+  wrappedWidthRatio?: number;
   testID?: string;
 }
 
-/** A figure that shrinks to fit, and is never cut or wrapped. */
+/** A figure that shrinks to fit, and is never cut or split. */
 export function Amount({
   amountMinor,
   currency,
@@ -34,16 +40,16 @@ export function Amount({
   color = 'text',
   signDisplay,
   maxWidthRatio = 0.42,
+  wrappedWidthRatio = maxWidthRatio,
   testID,
 }: AmountProps): ReactElement {
   const { colors } = useTheme();
   const text = formatAmount(amountMinor, signDisplay);
   const codeScale = FONT_SIZES[size] > FONT_SIZES.medium ? 0.52 : 0.72;
-  const fontSize = useFittedFontSize(
-    text,
-    FONT_SIZES[size],
-    maxWidthRatio,
-    currency ? CODE_WIDTH * codeScale : 0,
+  const codeWidth = currency ? (currency.length + 1) * CODE_CHARACTER_WIDTH * codeScale : 0;
+  const fontSize = Math.max(
+    useFittedFontSize(text, FONT_SIZES[size], maxWidthRatio, codeWidth),
+    useFittedFontSize(text, FONT_SIZES[size] * MIN_INLINE_SCALE, wrappedWidthRatio, codeWidth),
   );
   return (
     <NativeText
@@ -85,5 +91,7 @@ export function useFittedFontSize(
 /** Returns the width of `text` in the figure font, in multiples of the font size. */
 export function estimateFigureWidth(text: string): number {
   const separatorCount = text.match(/[.,\s]/g)?.length ?? 0;
-  return (text.length - separatorCount) * DIGIT_WIDTH + separatorCount * SEPARATOR_WIDTH;
+  const oneCount = text.match(/1/g)?.length ?? 0;
+  const digitCount = text.length - separatorCount - oneCount;
+  return digitCount * DIGIT_WIDTH + oneCount * DIGIT_ONE_WIDTH + separatorCount * SEPARATOR_WIDTH;
 }

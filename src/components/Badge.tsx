@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { selectPendingIds } from '../store/selectors';
-import type { ColorName } from '../theme/colors';
+import { toTextTint, type ColorName } from '../theme/colors';
 import type { IconName } from '../theme/icons';
 import { useTheme } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
@@ -20,8 +20,7 @@ interface BadgeProps {
 
 export function Badge({ label, color = 'textSecondary', icon }: BadgeProps): ReactElement {
   const { colors } = useTheme();
-  // Lighter than an icon disc, so that the text keeps its contrast.
-  const backgroundColor = `${colors[color]}1A`;
+  const backgroundColor = toTextTint(colors[color]);
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon icon={icon} color={color} size={12} />}

@@ -7,7 +7,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { radius, spacing } from '../theme/tokens';
 
-const MIN_SUMMARY_WIDTH = 170;
+const MIN_SUMMARY_WIDTH = 148;
 
 interface DueCardProps extends PropsWithChildren<Omit<IconProps, 'size'>> {
   title: string;

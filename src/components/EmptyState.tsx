@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: spacing.xl },
   title: { marginTop: spacing.sm },
   message: { lineHeight: 21 },
-  actions: { alignSelf: 'stretch', marginTop: spacing.md },
+  actions: { width: '100%', maxWidth: 310, marginTop: spacing.md },
 });

@@ -81,7 +81,11 @@ export function ListRow({
           </Text>
         )}
       </Column>
-      {value && <Text color="textSecondary">{value}</Text>}
+      {value && (
+        <Text color="textSecondary" maxFontSizeMultiplier={1.2}>
+          {value}
+        </Text>
+      )}
       {trailing === undefined ? chevron : trailing}
     </Row>
   );

@@ -1,10 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollContext } from '../context/ScrollContext';
 import { useScrollProps } from '../hooks/useScrollProps';
 import { t } from '../locales';
 import { IconButton } from './Button';
@@ -37,6 +44,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View style={styles.screen}>
@@ -68,9 +76,10 @@ export function Screen({
         {toolbar && (
           <View style={[styles.toolbar, hasSummary && styles.tightToolbar]}>{toolbar}</View>
         )}
+        {hasSummary && isScrolled && <View style={styles.scrolledEdge} />}
       </View>
       {!hasSummary && <SyncBanner />}
-      {children}
+      <ScrollContext value={setIsScrolled}>{children}</ScrollContext>
     </View>
   );
 }
@@ -102,19 +111,32 @@ export function ScrollScreen({
   ...screenProps
 }: ScrollScreenProps): ReactElement {
   const styles = useStyles();
+  return (
+    <Screen hasSummary={Boolean(summary)} {...screenProps}>
+      <ScrollContent hasTextFields={hasTextFields} onRefresh={onRefresh}>
+        {summary && <SummaryPanel>{summary}</SummaryPanel>}
+        <View style={styles.body}>{children}</View>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function ScrollContent({
+  hasTextFields,
+  onRefresh,
+  children,
+}: Pick<ScrollScreenProps, 'hasTextFields' | 'onRefresh' | 'children'>): ReactElement {
+  const styles = useStyles();
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
   const Scroller = hasTextFields ? KeyboardAwareScrollView : ScrollView;
   return (
-    <Screen hasSummary={Boolean(summary)} {...screenProps}>
-      <Scroller
-        {...(hasTextFields && { bottomOffset: 2 * sizes.field })}
-        contentContainerStyle={[styles.scrollContent, contentContainerStyle]}
-        {...scrollProps}
-      >
-        {summary && <SummaryPanel>{summary}</SummaryPanel>}
-        <View style={styles.body}>{children}</View>
-      </Scroller>
-    </Screen>
+    <Scroller
+      {...(hasTextFields && { bottomOffset: 2 * sizes.field })}
+      contentContainerStyle={[styles.scrollContent, contentContainerStyle]}
+      {...scrollProps}
+    >
+      {children}
+    </Scroller>
   );
 }
 
@@ -125,6 +147,14 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,
     boxShadow: shadows.header,
+  },
+  scrolledEdge: {
+    position: 'absolute',
+    top: '100%',
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.border,
   },
   titleRow: {
     minHeight: sizes.touchTarget,

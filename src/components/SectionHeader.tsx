@@ -16,7 +16,7 @@ export function SectionHeader({
   children,
 }: PropsWithChildren<{ title: string; color?: ColorName }>): ReactElement {
   return (
-    <Row justify="space-between" style={styles.header}>
+    <Row wrap justify="space-between" style={styles.header}>
       <Text role="heading" variant="section" color={color} style={styles.title}>
         {title}
       </Text>
@@ -44,6 +44,6 @@ export function CurrencyHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  header: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, rowGap: spacing.xxs },
   title: { flexShrink: 1 },
 });

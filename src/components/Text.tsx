@@ -8,13 +8,14 @@ import { MAX_FONT_SCALE, typography, type TextVariant } from '../theme/tokens';
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'center' | 'right';
+  /** The default keeps a name in a right-to-left script beside its icon. */
+  align?: 'left' | 'center' | 'right';
 }
 
 export function Text({
   variant = 'body',
   color = 'text',
-  align,
+  align = 'left',
   style,
   ...props
 }: TextProps): ReactElement {

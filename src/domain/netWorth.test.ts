@@ -104,6 +104,13 @@ describe('with a past and a future expense', () => {
     });
   });
 
+  test('the 1Y series has one point a month, on the day of the month of today', () => {
+    const dates = getNetWorthSeries(ledger, history, '1Y', today).map(({ date }) => date);
+
+    expect(dates).toHaveLength(13);
+    expect(dates.slice(-3)).toEqual(['2026-11-22', '2026-12-22', '2027-01-22']);
+  });
+
   test('a transaction changes the series on its own date', () => {
     const points = getNetWorthSeries(ledger, history, '1M', today);
 

@@ -25,6 +25,7 @@ import {
 } from './valuation';
 
 /** A longer history is drawn from month-end values. */
+const MIN_MONTHLY_SAMPLING_MONTH_COUNT = 12;
 const MAX_SAMPLED_MONTH_COUNT = 24;
 
 export interface CurrencyColumn {
@@ -74,7 +75,7 @@ export const getNetWorthSeries = memoizeByReference(
     const pastPoints =
       monthCount > MAX_SAMPLED_MONTH_COUNT
         ? getMonthEndSeries(ledger, history, addMonthsToMonth(getMonth(today), -1), monthCount)
-        : listPoints(ledger, history, listSampleDates(startDate, today));
+        : listPoints(ledger, history, listSeriesDates(startDate, today, monthCount));
     const { hostMinor, homeMinor, columns } = getNetWorth(ledger, history);
     const totals = toTotals(columns);
     return [...pastPoints, { date: today, hostMinor, homeMinor, totals, isEstimate: false }];
@@ -92,6 +93,14 @@ export function getMonthEndSeries(
     getLastDayOfMonth(addMonthsToMonth(lastMonth, index + 1 - monthCount)),
   );
   return listPoints(ledger, history, dates);
+}
+
+/** A long range takes the same day of each month, so that paydays do not hide the trend. */
+function listSeriesDates(startDate: string, today: string, monthCount: number): string[] {
+  if (monthCount < MIN_MONTHLY_SAMPLING_MONTH_COUNT) return listSampleDates(startDate, today);
+  return Array.from({ length: monthCount }, (_, index) =>
+    index === 0 ? startDate : addMonthsToDate(today, index - monthCount),
+  );
 }
 
 function buildColumn(ledger: Ledger, currency: string): CurrencyColumn {

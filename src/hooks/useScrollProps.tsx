@@ -5,13 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAsyncAction } from './useAsyncAction';
 import { useSession } from '../context/AppContext';
+import { ScrollContext } from '../context/ScrollContext';
 import { refreshRates } from '../store/backgroundTasks';
 import { useTheme } from '../theme/theme';
 import { sizes, spacing } from '../theme/tokens';
 
 type ScrollProps = Pick<
   ScrollViewProps,
-  'refreshControl' | 'keyboardShouldPersistTaps' | 'keyboardDismissMode'
+  | 'refreshControl'
+  | 'keyboardShouldPersistTaps'
+  | 'keyboardDismissMode'
+  | 'onScroll'
+  | 'scrollEventThrottle'
 > & {
   contentContainerStyle: { paddingBottom: number };
 };
@@ -22,6 +27,7 @@ export function useScrollProps(onRefresh?: () => Promise<unknown>): ScrollProps 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const setIsScrolled = useContext(ScrollContext);
   const refresh = useAsyncAction(() =>
     Promise.all([session.sync.sync(), refreshRates(session), onRefresh?.()]),
   );
@@ -39,6 +45,8 @@ export function useScrollProps(onRefresh?: () => Promise<unknown>): ScrollProps 
     contentContainerStyle: {
       paddingBottom: insets.bottom + spacing.xl + (isInTabs ? sizes.tabBar + spacing.lg : 0),
     },
+    onScroll: ({ nativeEvent }) => setIsScrolled?.(nativeEvent.contentOffset.y > 0),
+    scrollEventThrottle: 16,
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
   };

@@ -10,10 +10,9 @@ import { Touchable } from '../components/Touchable';
 import { t, type TextKey } from '../locales';
 import type { IconName } from '../theme/icons';
 import { createStylesHook, useTheme } from '../theme/theme';
-import { radius, shadows, sizes, spacing } from '../theme/tokens';
+import { NARROW_WINDOW_WIDTH, radius, shadows, sizes, spacing } from '../theme/tokens';
 import { playHaptic } from '../utils/feedback';
 
-const NARROW_WINDOW_WIDTH = 360;
 // iOS has no trait for a tab, so VoiceOver would read one as plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -77,37 +76,41 @@ export function TabBar({
     playHaptic('tap');
     onAdd();
   };
+  const bottom = Math.max(insets.bottom, spacing.lg);
   return (
-    <View
-      style={[
-        styles.bar,
-        isNarrow && styles.narrowBar,
-        { bottom: Math.max(insets.bottom, spacing.lg) },
-      ]}
-    >
-      <View role="tablist" style={styles.side}>
-        {tabs.slice(0, 2)}
+    <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.5]}
+        style={[styles.fade, { height: bottom + sizes.tabBar + spacing.lg }]}
+      />
+      <View style={[styles.bar, isNarrow && styles.narrowBar, { bottom }]}>
+        <View role="tablist" style={styles.side}>
+          {tabs.slice(0, 2)}
+        </View>
+        <Touchable aria-label={t('common.tabs.add')} onPress={add} style={styles.addButton}>
+          <LinearGradient
+            colors={[colors.addButtonStart, colors.addButtonEnd]}
+            start={[0, 0]}
+            end={[1, 1]}
+            style={styles.gradient}
+          >
+            <View style={styles.ring}>
+              <Icon icon="add" color="onAccent" size={32} />
+            </View>
+          </LinearGradient>
+        </Touchable>
+        <View role="tablist" style={styles.side}>
+          {tabs.slice(2)}
+        </View>
       </View>
-      <Touchable aria-label={t('common.tabs.add')} onPress={add} style={styles.addButton}>
-        <LinearGradient
-          colors={[colors.addButtonStart, colors.addButtonEnd]}
-          start={[0, 0]}
-          end={[1, 1]}
-          style={styles.gradient}
-        >
-          <View style={styles.ring}>
-            <Icon icon="add" color="onAccent" size={32} />
-          </View>
-        </LinearGradient>
-      </Touchable>
-      <View role="tablist" style={styles.side}>
-        {tabs.slice(2)}
-      </View>
-    </View>
+    </>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  // Hides the content that would show under the bar.
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.lg,

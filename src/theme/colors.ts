@@ -64,7 +64,12 @@ export const CATEGORY_COLORS = {
 
 export type CategoryColorName = keyof typeof CATEGORY_COLORS;
 
-/** Returns a `#RRGGBB` colour at the opacity of icon discs and badges. */
+/** Returns a `#RRGGBB` colour at the opacity of icon discs. */
 export function toTint(color: string): string {
   return `${color}24`;
+}
+
+/** Lighter than toTint, so that text in `color` keeps its contrast on it. */
+export function toTextTint(color: string): string {
+  return `${color}1A`;
 }

@@ -36,3 +36,5 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+
+export const NARROW_WINDOW_WIDTH = 360;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CHART_RANGES, type ChartRange } from '../../domain/chartRanges';
 import { t } from '../../locales';
-import { toTint } from '../../theme/colors';
+import { toTextTint } from '../../theme/colors';
 import { createStylesHook } from '../../theme/theme';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { playHaptic } from '../../utils/feedback';
@@ -57,5 +57,5 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
   },
   pill: { paddingHorizontal: spacing.md, paddingVertical: 5, borderRadius: radius.round },
-  selected: { backgroundColor: toTint(colors.accent) },
+  selected: { backgroundColor: toTextTint(colors.accent) },
 }));

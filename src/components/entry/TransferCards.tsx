@@ -128,7 +128,7 @@ function AccountSide({
             </Text>
             {account && (
               <Text variant="small" color="textSecondary">
-                {`· ${formatAmount(getBalances(ledger).get(accountId) ?? 0)}`}
+                {formatAmount(getBalances(ledger).get(accountId) ?? 0)}
               </Text>
             )}
           </Row>
@@ -153,7 +153,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   invalid: { borderColor: colors.danger },
   account: { minHeight: sizes.field, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  nameRow: { columnGap: spacing.xs, rowGap: 0 },
+  nameRow: { columnGap: spacing.sm, rowGap: 0 },
   name: { flexShrink: 1 },
   swapButton: {
     zIndex: 1,

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
+import { CurrencyDisc } from './CurrencyDisc';
 import type { FieldProps } from './FieldFrame';
 import { SelectField } from './SelectField';
 import { useSession } from '../../context/AppContext';
@@ -50,11 +51,17 @@ export function CurrencyField({
     .map(({ code, countries }) => ({
       value: code,
       label: getCurrencyName(code),
-      detail: code,
-      keywords: countries.join(' '),
+      leading: <CurrencyDisc code={code} />,
+      keywords: [code, ...countries].join(' '),
     }))
     .sort((left, right) => compareNames(left.label, right.label));
-  if (isOptional) options.unshift({ value: null, label: t('setup.noHomeCurrency') });
+  if (isOptional)
+    options.unshift({
+      value: null,
+      label: t('setup.noHomeCurrency'),
+      icon: 'remove',
+      color: 'textSecondary',
+    });
 
   return (
     <>

@@ -72,5 +72,11 @@ export function PickerField<Value extends string>({
 
 const styles = StyleSheet.create({
   // The picker takes the touches, and the box under it provides the look.
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.01,
+    color: 'transparent',
+  },
 });

@@ -22,6 +22,8 @@ export interface Option<Value> {
   keywords?: string;
   icon?: IconName;
   color?: IconProps['color'];
+  /** Replaces the icon. */
+  leading?: ReactElement;
   isIndented?: boolean;
 }
 
@@ -115,6 +117,7 @@ function OptionRow({
       onPress={onPress}
       style={[styles.row, option.isIndented && styles.indented]}
     >
+      {option.leading}
       {option.icon && (
         <IconDisc icon={option.icon} color={option.color} size={option.isIndented ? 32 : 40} />
       )}

@@ -71,7 +71,7 @@ export function TransactionList({
       keyExtractor={(item) => item.id}
       getItemType={(item) => (isDateHeader(item) ? 'header' : 'transaction')}
       ListHeaderComponent={header}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
       onEndReached={() => setMinTransactionCount(data.length + PAGE_SIZE)}
       onEndReachedThreshold={2}
       // By default the list anchors to its first visible row, which hides a new row above it.
@@ -83,4 +83,5 @@ export function TransactionList({
 
 const styles = StyleSheet.create({
   item: { paddingHorizontal: spacing.lg, paddingTop: 6 },
+  empty: { paddingTop: spacing.xxl },
 });

@@ -9,12 +9,11 @@ import { useConversionText } from '../../hooks/useConversionText';
 import { useReceiptQueueEntry } from '../../hooks/useReceipt';
 import { useUserState } from '../../hooks/useUserState';
 import { t } from '../../locales';
-import { spacing } from '../../theme/tokens';
-import { Amount } from '../Amount';
 import { Badge, PendingBadge } from '../Badge';
 import { Card } from '../Card';
+import { FigureCaption, FigureLayout, RowAmount } from '../FigureLayout';
 import { Icon, IconDisc } from '../Icon';
-import { Column, Row } from '../Layout';
+import { Row } from '../Layout';
 import { Text } from '../Text';
 
 interface TransactionRowProps extends TransactionDescription {
@@ -42,6 +41,21 @@ export const TransactionRow = memo(function TransactionRow({
   const queueEntry = useReceiptQueueEntry(transaction.id);
   const receiptChange = isReadOnly ? undefined : queueEntry;
   const isIncome = signedAmountMinor > 0 && isIncomeOrSpending(transaction);
+  const figures = (
+    <>
+      <RowAmount
+        amountMinor={signedAmountMinor}
+        currency={currency}
+        signDisplay="always"
+        color={isIncome ? 'success' : 'text'}
+      />
+      {caption && <FigureCaption>{caption}</FigureCaption>}
+      {isUpcoming && (
+        <Badge label={t('transactions.upcoming')} color="accent" icon="calendar-outline" />
+      )}
+      <PendingBadge recordId={transaction.id} />
+    </>
+  );
   return (
     <Card
       variant="row"
@@ -49,7 +63,7 @@ export const TransactionRow = memo(function TransactionRow({
       onPress={onPress && !isReadOnly ? () => onPress(transaction) : undefined}
     >
       <IconDisc icon={icon} color={iconColor} />
-      <Column fill gap="xxs">
+      <FigureLayout figures={figures}>
         <Row gap="xs">
           <Text variant="label" numberOfLines={1} style={styles.title}>
             {title}
@@ -72,30 +86,11 @@ export const TransactionRow = memo(function TransactionRow({
             )}
           </Row>
         )}
-      </Column>
-      <Column align="flex-end" gap="xxs" style={styles.figures}>
-        <Amount
-          amountMinor={signedAmountMinor}
-          currency={currency}
-          signDisplay="always"
-          color={isIncome ? 'success' : 'text'}
-          maxWidthRatio={0.36}
-        />
-        {caption && (
-          <Text variant="small" color="textSecondary" align="right">
-            {caption}
-          </Text>
-        )}
-        {isUpcoming && (
-          <Badge label={t('transactions.upcoming')} color="accent" icon="calendar-outline" />
-        )}
-        <PendingBadge recordId={transaction.id} />
-      </Column>
+      </FigureLayout>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
-  figures: { maxWidth: '48%', marginLeft: -spacing.xs },
 });

@@ -17,6 +17,7 @@ export const loans = {
   due: 'Due',
   repaid: 'Repaid',
   repaidMessage: 'This loan is fully repaid.',
+  record: 'Record',
   recordPayment: 'Record payment',
   recordPaymentOn: 'Record payment on %{name}',
   payExtra: 'Pay extra',

@@ -46,7 +46,7 @@ function CurrencySection({ currency, totalMinor, active, archived }: AccountGrou
   return (
     <>
       <CurrencyHeader currency={currency}>
-        <Amount amountMinor={totalMinor} currency={currency} size="small" />
+        <Amount amountMinor={totalMinor} currency={currency} size="small" maxWidthRatio={0.8} />
       </CurrencyHeader>
       {active.map((item) => (
         <OwnAccountCard key={item.account.id} {...item} />

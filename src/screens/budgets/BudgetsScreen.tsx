@@ -48,6 +48,7 @@ export function BudgetsScreen({ navigation }: ScreenProps<'Budgets'>): ReactElem
               })}
               color={remainingMinor < 0 ? 'danger' : 'text'}
               size="small"
+              maxWidthRatio={0.8}
             />
           </CurrencyHeader>
           {usages.map((usage) => (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Amount } from '../../components/Amount';
 import { Card } from '../../components/Card';
@@ -14,25 +14,44 @@ import { selectRateHistory } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
 import { formatAmount } from '../../utils/format';
 
-/** The host and home totals, side by side. Renders nothing with one currency. */
+/** Above this font scale, or with a longer figure, half of the window is too narrow for a card. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+const MAX_SIDE_BY_SIDE_FIGURE_LENGTH = 15;
+
+/** The host and home totals, side by side where they fit. Renders nothing with one currency. */
 export function CurrencyColumns(): ReactElement | null {
+  const { fontScale } = useWindowDimensions();
   const [host, home] = getNetWorth(useLedger(), useUserState(selectRateHistory)).columns;
   if (!host || !home) return null;
+  const isStacked = fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE || [host, home].some(hasLongFigure);
+  const Container = isStacked ? Column : Row;
   return (
-    <Row gap="md" align="stretch">
-      <ColumnCard title={t('common.host')} column={host} />
-      <ColumnCard title={t('common.home')} column={home} />
-    </Row>
+    <Container gap="md" align="stretch">
+      <ColumnCard title={t('common.host')} column={host} isStacked={isStacked} />
+      <ColumnCard title={t('common.home')} column={home} isStacked={isStacked} />
+    </Container>
   );
 }
 
-function ColumnCard({ title, column }: { title: string; column: CurrencyColumn }): ReactElement {
+function hasLongFigure({ accountsMinor, owedMinor }: CurrencyColumn): boolean {
+  return [accountsMinor, owedMinor].some(
+    (amountMinor) => formatAmount(amountMinor).length > MAX_SIDE_BY_SIDE_FIGURE_LENGTH,
+  );
+}
+
+interface ColumnCardProps {
+  title: string;
+  column: CurrencyColumn;
+  isStacked: boolean;
+}
+
+function ColumnCard({ title, column, isStacked }: ColumnCardProps): ReactElement {
   const navigation = useNavigation();
   const color = useCurrencyColor(column.currency);
   return (
     <Card
       onPress={() => navigation.navigate('Tabs', { screen: 'Accounts' })}
-      style={styles.card}
+      style={[styles.card, !isStacked && styles.half]}
       testID={`column-${column.currency}`}
     >
       <Row gap="xs">
@@ -41,7 +60,11 @@ function ColumnCard({ title, column }: { title: string; column: CurrencyColumn }
           {`${title} · ${column.currency}`}
         </Text>
       </Row>
-      <Amount amountMinor={column.totalMinor} size="medium" maxWidthRatio={0.35} />
+      <Amount
+        amountMinor={column.totalMinor}
+        size="medium"
+        maxWidthRatio={isStacked ? 0.8 : 0.35}
+      />
       <Column gap="xxs">
         <Subtotal label={t('home.accounts')} amountMinor={column.accountsMinor} />
         <Subtotal label={t('home.owed')} amountMinor={column.owedMinor} />
@@ -70,7 +93,8 @@ function Subtotal({ label, amountMinor }: { label: string; amountMinor: number }
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.xs, padding: spacing.md },
+  card: { gap: spacing.xs, padding: spacing.md },
+  half: { flex: 1 },
   title: { flexShrink: 1 },
   subtotal: { marginLeft: 'auto' },
 });

@@ -25,7 +25,7 @@ export function MonthTotals(): ReactElement {
       style={{ minHeight: sizes.touchTarget }}
       testID="month-totals"
     >
-      <Row gap="md" align="flex-start">
+      <Row gap="md" align="stretch">
         <Total label={t('home.incomeIn', { month: formatMonth(month, today) })} amount={income} />
         <Total label={t('home.spending')} amount={negateReportAmount(expense)} />
       </Row>
@@ -35,7 +35,7 @@ export function MonthTotals(): ReactElement {
 
 function Total({ label, amount }: { label: string; amount: ReportAmount }): ReactElement {
   return (
-    <Column fill gap="xxs">
+    <Column fill gap="xxs" justify="space-between">
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>

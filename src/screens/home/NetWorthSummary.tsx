@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { HomeEquivalent } from './HomeEquivalent';
 import { NetWorthHeadline } from './NetWorthHeadline';
 import { IconButton } from '../../components/Button';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { AreaChart } from '../../components/charts/AreaChart';
 import { RangeSelector } from '../../components/charts/RangeSelector';
 import { describeSeries } from '../../components/charts/describeSeries';
@@ -25,14 +25,14 @@ export function NetWorthSummary({ hasAccounts }: { hasAccounts: boolean }): Reac
     () => buildChart(series, hostCurrency, today),
     [series, hostCurrency, today],
   );
-  const point = series[selectedIndex ?? -1] ?? series.at(-1)!;
+  const currentPoint = series.at(-1)!;
+  const point = series[selectedIndex ?? -1] ?? currentPoint;
 
   return (
     <Column>
-      <Row align="flex-start">
-        <NetWorthHeadline point={point} />
+      <NetWorthHeadline point={point} currentPoint={currentPoint}>
         <HeaderButtons />
-      </Row>
+      </NetWorthHeadline>
       {hasAccounts && <HomeEquivalent point={point} />}
       {hasAccounts && chart && (
         <>
@@ -48,7 +48,7 @@ function HeaderButtons(): ReactElement {
   const navigation = useNavigation();
   const isUnlocked = useUserState((state) => state.isUnlocked);
   return (
-    <Row>
+    <>
       <IconButton
         icon={isUnlocked ? 'lock-open-outline' : 'lock-closed-outline'}
         label={t(isUnlocked ? 'home.privateSpaceUnlocked' : 'home.privateSpace')}
@@ -61,7 +61,7 @@ function HeaderButtons(): ReactElement {
         label={t('home.settings')}
         onPress={() => navigation.navigate('Settings')}
       />
-    </Row>
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -8,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { useProfile } from '../../hooks/useUserState';
 import { t } from '../../locales';
 import { createStylesHook } from '../../theme/theme';
-import { radius, shadows, spacing } from '../../theme/tokens';
+import { NARROW_WINDOW_WIDTH, radius, shadows, spacing } from '../../theme/tokens';
 
 const SHORTCUTS = [
   { route: 'Budgets', icon: 'pie-chart-outline' },
@@ -22,6 +22,7 @@ export function Shortcuts(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { homeCurrency } = useProfile();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const shortcuts = SHORTCUTS.filter(({ route }) => homeCurrency || route !== 'Remittances');
   return (
     <View style={styles.row}>
@@ -30,7 +31,12 @@ export function Shortcuts(): ReactElement {
           <View style={styles.tile}>
             <Icon icon={icon} color="accent" size={24} />
           </View>
-          <Text variant="small" align="center" maxFontSizeMultiplier={1.1} style={styles.label}>
+          <Text
+            variant="small"
+            align="center"
+            maxFontSizeMultiplier={1.1}
+            style={[styles.label, isNarrow && styles.narrowLabel]}
+          >
             {t(`home.shortcuts.${route}`)}
           </Text>
         </Touchable>
@@ -52,4 +58,5 @@ const useStyles = createStylesHook((colors) => ({
     boxShadow: shadows.card,
   },
   label: { fontWeight: '500' },
+  narrowLabel: { fontSize: 11, letterSpacing: -0.2 },
 }));

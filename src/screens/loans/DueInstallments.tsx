@@ -21,7 +21,7 @@ export function DueInstallments(): ReactElement[] {
       caption={`${describeNextDue(dueDate, today)} · ${formatMoney(paymentMinor, loan.currency)}`}
     >
       <Button
-        label={t('loans.recordPayment')}
+        label={t('loans.record')}
         accessibilityLabel={t('loans.recordPaymentOn', { name: loan.name })}
         isCompact
         onPress={() => recordPayment(loan.id)}

@@ -9,7 +9,7 @@ import { Column } from '../../components/Layout';
 import { Screen, SummaryPanel } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
-import { findLoanStatus, getLoanSchedule } from '../../domain/loanStatus';
+import { findLoanStatus, getLoanSchedule, type ScheduleRow } from '../../domain/loanStatus';
 import { useCloseWhen } from '../../hooks/useCloseScreen';
 import { useScrollProps } from '../../hooks/useScrollProps';
 import { useLedger } from '../../hooks/useUserState';
@@ -26,7 +26,6 @@ export function LoanDetailScreen({
   navigation,
 }: ScreenProps<'LoanDetail'>): ReactElement | null {
   const status = findLoanStatus(useLedger(), route.params.id);
-  const scrollProps = useScrollProps();
   const [showsAllRows, setShowsAllRows] = useState(false);
   useCloseWhen(!status);
   if (!status) return null;
@@ -44,7 +43,7 @@ export function LoanDetailScreen({
       <Column gap="md" style={styles.header}>
         <NextPaymentCard status={status} />
         <SectionHeader title={t('loans.schedule')}>
-          <Text variant="caption" color="textSecondary" align="right" style={styles.totalInterest}>
+          <Text variant="caption" color="textSecondary">
             {t('loans.totalInterest', { amount: formatMoney(totalInterestMinor, loan.currency) })}
           </Text>
         </SectionHeader>
@@ -71,19 +70,30 @@ export function LoanDetailScreen({
         />
       }
     >
-      <FlashList
-        {...scrollProps}
-        data={rows.slice(foldedCount)}
-        keyExtractor={(row) => row.transactionId ?? String(row.installmentNumber)}
-        renderItem={({ item }) => <ScheduleRowCard row={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header}
-      />
+      <ScheduleList rows={rows.slice(foldedCount)} header={header} />
     </Screen>
+  );
+}
+
+function ScheduleList({
+  rows,
+  header,
+}: {
+  rows: ScheduleRow[];
+  header: ReactElement;
+}): ReactElement {
+  return (
+    <FlashList
+      {...useScrollProps()}
+      data={rows}
+      keyExtractor={(row) => row.transactionId ?? String(row.installmentNumber)}
+      renderItem={({ item }) => <ScheduleRowCard row={item} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   header: { padding: spacing.lg, paddingBottom: 0 },
-  totalInterest: { flex: 1 },
 });

@@ -87,12 +87,14 @@ export function LoanFormScreen({ route }: ScreenProps<'LoanForm'>): ReactElement
         <TextField
           {...useField(form, 'annualRatePct')}
           label={t('loans.rateField')}
+          placeholder="0"
           icon="trending-up-outline"
           inputMode="decimal"
         />
         <TextField
           {...useField(form, 'termMonths')}
           label={t('loans.termField')}
+          placeholder="0"
           icon="hourglass-outline"
           inputMode="numeric"
         />

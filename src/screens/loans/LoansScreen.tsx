@@ -7,8 +7,9 @@ import { Badge } from '../../components/Badge';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { FigureLayout, RowAmount } from '../../components/FigureLayout';
 import { EmbossedIconDisc } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { ScrollScreen } from '../../components/Screen';
 import { CurrencyHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
@@ -39,7 +40,12 @@ export function LoansScreen({ navigation }: ScreenProps<'Loans'>): ReactElement 
       {groups.map(({ currency, remainingMinor, statuses }) => (
         <Fragment key={currency}>
           <CurrencyHeader currency={currency}>
-            <Amount amountMinor={remainingMinor} currency={currency} size="small" />
+            <Amount
+              amountMinor={remainingMinor}
+              currency={currency}
+              size="small"
+              maxWidthRatio={0.8}
+            />
           </CurrencyHeader>
           {statuses.map((status) => (
             <LoanCard key={status.loan.id} status={status} />
@@ -55,19 +61,18 @@ function LoanCard({ status }: { status: LoanStatus }): ReactElement {
   const { loan, emiMinor, remainingMinor } = status;
   const terms = [
     t('loans.percent', { percent: formatDecimal(loan.annualRatePct) }),
-    `${t('loans.emi')}\u00a0${formatAmount(emiMinor)}`,
+    `${t('loans.emi')} ${formatAmount(emiMinor)}`,
   ];
   return (
     <Card onPress={() => navigation.navigate('LoanDetail', { id: loan.id })}>
       <Row gap="md">
         <EmbossedIconDisc icon="business-outline" color={useCurrencyColor(loan.currency)} />
-        <Column fill gap="xxs">
+        <FigureLayout figures={<RowAmount amountMinor={remainingMinor} size="medium" />}>
           <Text variant="accountName">{loan.name}</Text>
           <Text variant="caption" color="textSecondary">
             {terms.join(' · ')}
           </Text>
-        </Column>
-        <Amount amountMinor={remainingMinor} size="medium" maxWidthRatio={0.3} />
+        </FigureLayout>
       </Row>
       <LoanProgress status={status}>
         <NextPaymentLabel dueDate={status.nextInstallment?.dueDate} />

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Amount } from '../../components/Amount';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
+import { FigureLayout, RowAmount } from '../../components/FigureLayout';
+import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { ScheduleRow } from '../../domain/loanStatus';
 import { t, type TextKey } from '../../locales';
@@ -48,7 +48,7 @@ export const ScheduleRowCard = memo(function ScheduleRowCard({
           {row.installmentNumber ?? '+'}
         </Text>
       </View>
-      <Column fill gap="xxs">
+      <FigureLayout figures={<RowAmount amountMinor={row.paymentMinor} size="small" />}>
         <Row gap="xs" wrap>
           <Text variant="label">{formatFullDate(row.dueDate)}</Text>
           {badgeKey && <Badge label={t(badgeKey)} color={color} />}
@@ -59,8 +59,7 @@ export const ScheduleRowCard = memo(function ScheduleRowCard({
             interest: formatAmount(row.interestMinor),
           })}
         </Text>
-      </Column>
-      <Amount amountMinor={row.paymentMinor} size="small" maxWidthRatio={0.26} />
+      </FigureLayout>
     </Card>
   );
 });

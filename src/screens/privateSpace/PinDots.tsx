@@ -50,6 +50,7 @@ export function PinDots({ value, onChange, dotCount, rejectionCount }: PinDotsPr
         value={value}
         onChangeText={(text) => onChange(normalizeDigits(text).replace(/\D/g, ''))}
         rootStyle={styles.dots}
+        textInputStyle={styles.input}
         renderCell={({ index, symbol }) => (
           <View key={index} style={[styles.dot, symbol !== '' && styles.filledDot]} />
         )}
@@ -60,6 +61,7 @@ export function PinDots({ value, onChange, dotCount, rejectionCount }: PinDotsPr
 
 const useStyles = createStylesHook((colors) => ({
   dots: { height: sizes.touchTarget, alignItems: 'center', gap: spacing.lg },
+  input: { color: 'transparent' },
   dot: {
     width: 16,
     height: 16,

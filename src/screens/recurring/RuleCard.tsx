@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { describeNextDue, describeRule } from './describeRule';
-import { Amount } from '../../components/Amount';
 import { PendingBadge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { FigureLayout, RowAmount } from '../../components/FigureLayout';
 import { IconDisc } from '../../components/Icon';
-import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { negateAmount } from '../../domain/money';
 import type { RecurringRule } from '../../domain/records';
@@ -32,34 +31,35 @@ export function RuleCard({ rule, status, onPress }: RuleCardProps): ReactElement
     ended: t('recurring.endsOn', { date: formatDate(rule.endDate ?? today, today) }),
   }[status];
 
+  const figures = (
+    <>
+      <RowAmount
+        amountMinor={isIncome ? amountMinor : negateAmount(amountMinor)}
+        currency={currency}
+        signDisplay="always"
+        color={isActive ? (isIncome ? 'success' : 'text') : 'textSecondary'}
+      />
+      <Text
+        variant="small"
+        color={isActive && rule.nextDue <= today ? 'warning' : 'textSecondary'}
+        maxFontSizeMultiplier={1.4}
+      >
+        {statusText}
+      </Text>
+      <PendingBadge recordId={rule.id} />
+    </>
+  );
   return (
     <Card variant="row" onPress={onPress}>
       <IconDisc icon={icon} color={isActive ? color : 'textSecondary'} />
-      <Column fill gap="xxs">
+      <FigureLayout figures={figures}>
         <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {`${t(`recurring.frequencies.${rule.frequency}`)} · ${ledger.accounts.get(accountId)?.name}`}
         </Text>
-      </Column>
-      <Column gap="xxs" align="flex-end">
-        <Amount
-          amountMinor={isIncome ? amountMinor : negateAmount(amountMinor)}
-          currency={currency}
-          signDisplay="always"
-          color={isActive ? (isIncome ? 'success' : 'text') : 'textSecondary'}
-          maxWidthRatio={0.36}
-        />
-        <Text
-          variant="small"
-          color={isActive && rule.nextDue <= today ? 'warning' : 'textSecondary'}
-          maxFontSizeMultiplier={1.4}
-        >
-          {statusText}
-        </Text>
-        <PendingBadge recordId={rule.id} />
-      </Column>
+      </FigureLayout>
     </Card>
   );
 }

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { ReportFigure } from './ReportFigure';
 import { useEquivalentText } from './useEquivalentText';
-import { useIsNarrow } from './useIsNarrow';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import {
@@ -11,6 +10,7 @@ import {
   type MonthSummary,
   type ReportAmount,
 } from '../../domain/monthSummary';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useProfile } from '../../hooks/useUserState';
 import { t } from '../../locales';
 

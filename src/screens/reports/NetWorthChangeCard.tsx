@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ReportFigure } from './ReportFigure';
 import { useEquivalentText } from './useEquivalentText';
-import { Amount } from '../../components/Amount';
 import { Card, Divider } from '../../components/Card';
+import { FigureCaption, FigureLayout, RowAmount } from '../../components/FigureLayout';
 import { IconDisc, type IconProps } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -44,16 +44,17 @@ export function NetWorthChangeCard({ report }: { report: MonthlyReport }): React
       {lines.map(({ line, amountMinor }) => (
         <Row accessible key={line} gap="md">
           <IconDisc {...LINE_ICONS[line]} size={32} />
-          <Column fill>
+          <FigureLayout
+            figures={
+              amountMinor === null ? (
+                <FigureCaption>{t('common.rateUnavailable')}</FigureCaption>
+              ) : (
+                <RowAmount amountMinor={amountMinor} signDisplay="always" />
+              )
+            }
+          >
             <Text>{t(`reports.monthly.lines.${line}`)}</Text>
-          </Column>
-          {amountMinor === null ? (
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
-              {t('common.rateUnavailable')}
-            </Text>
-          ) : (
-            <Amount amountMinor={amountMinor} signDisplay="always" maxWidthRatio={0.34} />
-          )}
+          </FigureLayout>
         </Row>
       ))}
     </Card>

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { useIsNarrow } from './useIsNarrow';
 import { Card } from '../../components/Card';
+import { FigureCaption, FigureLayout } from '../../components/FigureLayout';
 import { IconDisc, type IconProps } from '../../components/Icon';
-import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 interface ReportRowProps extends PropsWithChildren, Omit<IconProps, 'size'> {
   title: string;
@@ -27,7 +27,14 @@ export function ReportRow({
   return (
     <Card variant="row" onPress={onPress}>
       {!isNarrow && <IconDisc icon={icon} color={color} size={40} />}
-      <Column fill gap="xxs">
+      <FigureLayout
+        figures={
+          <>
+            {children}
+            {footnote && <FigureCaption>{footnote}</FigureCaption>}
+          </>
+        }
+      >
         <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
@@ -36,15 +43,7 @@ export function ReportRow({
             {subtitle}
           </Text>
         )}
-      </Column>
-      <Column align="flex-end">
-        {children}
-        {footnote && (
-          <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.2}>
-            {footnote}
-          </Text>
-        )}
-      </Column>
+      </FigureLayout>
     </Card>
   );
 }

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 360;
+import { NARROW_WINDOW_WIDTH } from '../theme/tokens';
 
 /** True on a small phone, and on any phone whose font scale leaves as little room. */
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < NARROW_WINDOW_WIDTH;
 }
