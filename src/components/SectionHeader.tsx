@@ -17,7 +17,12 @@ export function SectionHeader({
 }: PropsWithChildren<{ title: string; color?: ColorName }>): ReactElement {
   return (
     <Row wrap justify="space-between" style={styles.header}>
-      <Text role="heading" variant="section" color={color} style={styles.title}>
+      <Text
+        role="heading"
+        variant="section"
+        color={color}
+        style={[styles.title, Boolean(children) && styles.titleWithChildren]}
+      >
         {title}
       </Text>
       {children}
@@ -46,4 +51,6 @@ export function CurrencyHeader({
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, rowGap: spacing.xxs },
   title: { flexShrink: 1 },
+  // Leaves room for an icon button. Anything wider wraps onto a line of its own.
+  titleWithChildren: { maxWidth: '80%' },
 });

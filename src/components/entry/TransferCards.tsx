@@ -145,7 +145,6 @@ function AccountSide({
 const useStyles = createStylesHook((colors) => ({
   card: {
     padding: spacing.md,
-    paddingVertical: spacing.sm,
     borderRadius: radius.card,
     borderWidth: 1.5,
     borderColor: colors.background,

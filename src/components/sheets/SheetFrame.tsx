@@ -46,7 +46,7 @@ export function SheetFrame({
     );
 
   return (
-    <View style={[styles.backdrop, { paddingTop: insets.top + spacing.md }]}>
+    <View style={[styles.backdrop, { paddingTop: insets.top + spacing.sm }]}>
       <Pressable
         aria-hidden
         accessible={false}

@@ -34,6 +34,8 @@ export const loans = {
   name: 'Name',
   namePlaceholder: 'Car loan',
   rateField: 'Annual rate, %',
+  ratePlaceholder: 'e.g. 9',
+  termPlaceholder: 'e.g. 48',
   termField: 'Term, months',
   startDate: 'Loan start',
   paidFrom: 'Paid from',

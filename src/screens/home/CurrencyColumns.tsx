@@ -14,16 +14,17 @@ import { selectRateHistory } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
 import { formatAmount } from '../../utils/format';
 
-/** Above this font scale, or with a longer figure, half of the window is too narrow for a card. */
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
-const MAX_SIDE_BY_SIDE_FIGURE_LENGTH = 15;
+// Estimated widths of a subtotal's label, and of one character of its figure.
+const LABEL_WIDTH = 57;
+const CHARACTER_WIDTH = 6.4;
 
 /** The host and home totals, side by side where they fit. Renders nothing with one currency. */
 export function CurrencyColumns(): ReactElement | null {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const [host, home] = getNetWorth(useLedger(), useUserState(selectRateHistory)).columns;
   if (!host || !home) return null;
-  const isStacked = fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE || [host, home].some(hasLongFigure);
+  const cardContentWidth = (width - 2 * spacing.lg - spacing.md) / 2 - 2 * spacing.md;
+  const isStacked = estimateSubtotalWidth([host, home]) * fontScale > cardContentWidth;
   const Container = isStacked ? Column : Row;
   return (
     <Container gap="md" align="stretch">
@@ -33,10 +34,11 @@ export function CurrencyColumns(): ReactElement | null {
   );
 }
 
-function hasLongFigure({ accountsMinor, owedMinor }: CurrencyColumn): boolean {
-  return [accountsMinor, owedMinor].some(
-    (amountMinor) => formatAmount(amountMinor).length > MAX_SIDE_BY_SIDE_FIGURE_LENGTH,
-  );
+function estimateSubtotalWidth(columns: CurrencyColumn[]): number {
+  const lengths = columns
+    .flatMap(({ accountsMinor, owedMinor }) => [accountsMinor, owedMinor])
+    .map((amountMinor) => formatAmount(amountMinor).length);
+  return LABEL_WIDTH + Math.max(...lengths) * CHARACTER_WIDTH;
 }
 
 interface ColumnCardProps {

@@ -87,14 +87,14 @@ export function LoanFormScreen({ route }: ScreenProps<'LoanForm'>): ReactElement
         <TextField
           {...useField(form, 'annualRatePct')}
           label={t('loans.rateField')}
-          placeholder="0"
+          placeholder={t('loans.ratePlaceholder')}
           icon="trending-up-outline"
           inputMode="decimal"
         />
         <TextField
           {...useField(form, 'termMonths')}
           label={t('loans.termField')}
-          placeholder="0"
+          placeholder={t('loans.termPlaceholder')}
           icon="hourglass-outline"
           inputMode="numeric"
         />

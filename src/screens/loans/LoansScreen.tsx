@@ -61,7 +61,7 @@ function LoanCard({ status }: { status: LoanStatus }): ReactElement {
   const { loan, emiMinor, remainingMinor } = status;
   const terms = [
     t('loans.percent', { percent: formatDecimal(loan.annualRatePct) }),
-    `${t('loans.emi')} ${formatAmount(emiMinor)}`,
+    `${t('loans.emi')}\u00a0${formatAmount(emiMinor)}`,
   ];
   return (
     <Card onPress={() => navigation.navigate('LoanDetail', { id: loan.id })}>
