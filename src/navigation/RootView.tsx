@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider, type QueryClientConfig } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { MainNavigator, type NavigationRef } from './MainNavigator';
@@ -12,6 +12,11 @@ import { FirstDownloadScreen } from '../screens/setup/FirstDownloadScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { StartFailureScreen } from '../screens/system/StartFailureScreen';
 import { selectIsViewer, selectProfile } from '../store/selectors';
+
+// The client is dropped with the session, so it needs no clean-up timers, which would outlive it.
+const QUERY_CLIENT_CONFIG: QueryClientConfig = {
+  defaultOptions: { queries: { retry: false, networkMode: 'always', gcTime: Infinity } },
+};
 
 interface RootViewProps {
   navigationRef: NavigationRef;
@@ -35,9 +40,7 @@ export function RootView({ navigationRef }: RootViewProps): ReactElement {
 
 function SignedInView({ navigationRef }: RootViewProps): ReactElement {
   // Replies that are not stored on the device, such as the device list. They end with the session.
-  const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } }),
-  );
+  const [queryClient] = useState(() => new QueryClient(QUERY_CLIENT_CONFIG));
   const hasSynced = useUserState((state) => state.hasSynced);
   const hasProfile = useUserState((state) => selectProfile(state) !== null);
   const isViewer = useUserState(selectIsViewer);
