@@ -125,3 +125,20 @@ test('a category of the monthly picture opens its expenses with the same total',
 
   await expect(page.getByTestId('spending-total')).toContainText('2 transactions15.50 EUR');
 });
+
+test('search results start at the top of a scrolled list', async ({ app, user, page }) => {
+  const account = await user.createAccount();
+  for (let index = 0; index < 30; index++) {
+    await user.createTransaction(account, { note: `Lunch ${index}` });
+  }
+  await app.open(user);
+  await app.openTab('Transactions');
+  await getRows(app).first().hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(getRows(app).filter({ hasText: 'Lunch 0' })).toBeInViewport();
+
+  await page.getByRole('searchbox').fill('lunch');
+
+  await expect(page.getByTestId('result-summary')).toBeInViewport();
+  await expect(getRows(app).filter({ hasText: 'Lunch 29' })).toBeInViewport();
+});

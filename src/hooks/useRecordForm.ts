@@ -33,8 +33,11 @@ export interface RecordFormOptions<C extends Collection, Values extends FieldVal
   params: RecordFormParams<C> | undefined;
   defaultFields: Fields[C];
   toValues: (fields: Fields[C]) => Values;
-  /** Validates the values, and returns the fields that the form controls. */
-  schema: z.ZodType<Partial<Fields[C]>, Values>;
+  /**
+   * The schema validates the values, and returns the fields that the form controls. Building one is
+   * slow, so this is called for a validation and not for a render.
+   */
+  getSchema: () => z.ZodType<Partial<Fields[C]>, Values>;
   /** Whether the values involve a private account. `ledger` includes private records. */
   isPrivate?: (values: Values, ledger: Ledger) => boolean;
   /** Runs after validation. Returning false keeps the form open. */
@@ -65,7 +68,7 @@ export interface RecordForm<C extends Collection, Values extends FieldValues> ex
 export function useRecordForm<C extends Collection, Values extends FieldValues>(
   options: RecordFormOptions<C, Values>,
 ): RecordForm<C, Values> {
-  const { collection, params = {}, defaultFields, toValues, schema } = options;
+  const { collection, params = {}, defaultFields, toValues, getSchema } = options;
   const session = useSession();
   const device = useDevice();
   const ledger = useLedger();
@@ -114,7 +117,7 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
 
   const form = useForm<Values, unknown, Partial<Fields[C]>>({
     defaultValues: opened.values as DefaultValues<Values>,
-    resolver: zodResolver(schema),
+    resolver: (...resolverArguments) => zodResolver(getSchema())(...resolverArguments),
   });
   const values = useWatch({ control: form.control }) as Values;
   useRecordActivity(values);

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DateHeaderRow } from './DateHeaderRow';
@@ -50,6 +50,13 @@ export function TransactionList({
   const [minTransactionCount, setMinTransactionCount] = useState(PAGE_SIZE);
   const data = items ?? listTransactionItems(ledger, filter, minTransactionCount);
 
+  // New results start at the top. Mounting a new list for them would not reuse its rows.
+  const listRef = useRef<FlashListRef<TransactionListItem>>(null);
+  const filterKey = JSON.stringify(filter);
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
+
   const renderItem = ({ item }: { item: TransactionListItem }): ReactElement => (
     <View style={styles.item}>
       {isDateHeader(item) ? (
@@ -66,6 +73,7 @@ export function TransactionList({
 
   return (
     <FlashList
+      ref={listRef}
       data={data}
       renderItem={renderItem}
       keyExtractor={(item) => item.id}

@@ -29,7 +29,7 @@ export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>): ReactE
     params: route.params,
     defaultFields: buildDefaultAccount(useProfile().hostCurrency),
     toValues: toAccountValues,
-    schema: accountFormSchema,
+    getSchema: () => accountFormSchema,
     isPrivate: (account, { accounts }) =>
       account.private ||
       route.params?.preset?.private === true ||

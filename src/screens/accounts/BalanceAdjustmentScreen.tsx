@@ -55,7 +55,7 @@ function AdjustmentForm({ account }: { account: Account }): ReactElement {
       balance: '',
       isBalanceNegative: isLiability ? recordedMinor > 0 : recordedMinor < 0,
     }),
-    schema: createAdjustmentSchema(ledger, account, today),
+    getSchema: () => createAdjustmentSchema(ledger, account, today),
     isPrivate: () => account.private,
   });
   const realMinor = createBalanceSchema(account).safeParse(values).data ?? null;

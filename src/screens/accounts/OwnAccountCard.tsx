@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AccountBadges } from './AccountBadges';
 import { AccountCard } from '../../components/AccountCard';
@@ -9,7 +9,10 @@ import { useProfile } from '../../hooks/useUserState';
 import { t } from '../../locales';
 
 /** One of the user's own accounts, with its status badges. It opens the account's detail. */
-export function OwnAccountCard({ account, balanceMinor }: AccountWithBalance): ReactElement {
+export const OwnAccountCard = memo(function OwnAccountCard({
+  account,
+  balanceMinor,
+}: AccountWithBalance): ReactElement {
   const navigation = useNavigation();
   const isHomeAccount = account.currency === useProfile().homeCurrency;
   const conversionText = useConversionText(balanceMinor, account.currency);
@@ -24,4 +27,4 @@ export function OwnAccountCard({ account, balanceMinor }: AccountWithBalance): R
       <AccountBadges account={account} />
     </AccountCard>
   );
-}
+});

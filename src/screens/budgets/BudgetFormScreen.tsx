@@ -20,6 +20,7 @@ import { formatMonth } from '../../utils/format';
 const EVERY_MONTH = 'everyMonth';
 
 export function BudgetFormScreen({ route, navigation }: ScreenProps<'BudgetForm'>): ReactElement {
+  const ledger = useLedger();
   const today = useToday();
   const { form, values, isNew, remove, ...formActions } = useRecordForm({
     collection: 'budgets',
@@ -31,7 +32,7 @@ export function BudgetFormScreen({ route, navigation }: ScreenProps<'BudgetForm'
       month: null,
     },
     toValues: toBudgetValues,
-    schema: createBudgetSchema(useLedger(), route.params?.id),
+    getSchema: () => createBudgetSchema(ledger, route.params?.id),
   });
   const categoryField = useField(form, 'categoryId');
   const month = values.month ?? route.params?.month ?? getMonth(today);

@@ -33,7 +33,7 @@ export function CategoryFormScreen({
     params,
     defaultFields: DEFAULT_CATEGORY,
     toValues: (fields) => fields,
-    schema: createCategorySchema(ledger.categories, params?.id),
+    getSchema: () => createCategorySchema(ledger.categories, params?.id),
   });
   const category = isNew ? undefined : ledger.categories.get(recordId);
   const isInUse = useUserState(

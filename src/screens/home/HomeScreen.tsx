@@ -6,7 +6,8 @@ import { NetWorthSummary } from './NetWorthSummary';
 import { Shortcuts } from './Shortcuts';
 import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/Screen';
-import { useLedger } from '../../hooks/useUserState';
+import { useUserState } from '../../hooks/useUserState';
+import { selectVisibleLedger } from '../../store/selectors';
 import { NoAccountsState } from '../accounts/NoAccountsState';
 import { BudgetBars } from '../budgets/BudgetBars';
 import { DueInstallments } from '../loans/DueInstallments';
@@ -14,8 +15,8 @@ import { DueRecurringItems } from '../recurring/DueRecurringItems';
 import { PasskeyOffer } from '../security/PasskeyOffer';
 
 export function HomeScreen(): ReactElement {
-  const { accounts, budgets } = useLedger();
-  const hasAccounts = accounts.size > 0;
+  const hasAccounts = useUserState((state) => selectVisibleLedger(state).accounts.size > 0);
+  const hasBudgets = useUserState((state) => selectVisibleLedger(state).budgets.size > 0);
   return (
     <ScrollScreen summary={<NetWorthSummary hasAccounts={hasAccounts} />}>
       <PasskeyOffer />
@@ -33,7 +34,7 @@ export function HomeScreen(): ReactElement {
       ) : (
         <>
           <NoAccountsState />
-          {budgets.size > 0 && <Shortcuts />}
+          {hasBudgets && <Shortcuts />}
         </>
       )}
     </ScrollScreen>

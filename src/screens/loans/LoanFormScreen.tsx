@@ -34,7 +34,7 @@ export function LoanFormScreen({ route }: ScreenProps<'LoanForm'>): ReactElement
     params: route.params,
     defaultFields: buildDefaultLoan(ledger, useProfile().hostCurrency, today),
     toValues: toLoanValues,
-    schema: createLoanSchema(ledger),
+    getSchema: () => createLoanSchema(ledger),
     isPrivate: ({ accountId }, completeLedger) =>
       completeLedger.accounts.get(accountId)?.private ?? false,
   });

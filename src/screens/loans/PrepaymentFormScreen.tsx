@@ -50,7 +50,8 @@ function PrepaymentForm({ status }: { status: LoanStatus }): ReactElement {
       isPrepayment: true,
     }),
     toValues: ({ accountId, date }) => ({ amountMinor: '', accountId, date }),
-    schema: z.object({ amountMinor: amountSchema, accountId: accountIdSchema, date: dateSchema }),
+    getSchema: () =>
+      z.object({ amountMinor: amountSchema, accountId: accountIdSchema, date: dateSchema }),
     isPrivate: ({ accountId }, ledger) => ledger.accounts.get(accountId)?.private ?? false,
   });
   // The balance includes this payment as soon as it is queued, so it must not be counted twice.

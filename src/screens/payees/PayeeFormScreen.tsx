@@ -21,7 +21,8 @@ export function PayeeFormScreen({ route: { params } }: ScreenProps<'PayeeForm'>)
     params,
     defaultFields: { name: '' },
     toValues: (fields) => fields,
-    schema: z.object({ name: nameSchema.refine(isNameAvailable, t('errors.api.payee_exists')) }),
+    getSchema: () =>
+      z.object({ name: nameSchema.refine(isNameAvailable, t('errors.api.payee_exists')) }),
   });
 
   const forgetPayee = (): void =>

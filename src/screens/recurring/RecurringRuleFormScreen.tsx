@@ -32,7 +32,7 @@ export function RecurringRuleFormScreen({
     params,
     defaultFields,
     toValues: toRuleValues,
-    schema: createRuleSchema(context, schedule, today),
+    getSchema: () => createRuleSchema(context, schedule, today),
     isPrivate: (entry, completeLedger) =>
       usesPrivateAccount(completeLedger, entry) ||
       usesPrivateAccount(

@@ -57,7 +57,7 @@ export function TransactionFormScreen({
     defaultFields,
     toValues: (fields) =>
       toTransactionValues(fields, loanStatus && getPaymentInterest(loanStatus, params?.id)),
-    schema: createTransactionSchema(context, installmentLoanStatus),
+    getSchema: () => createTransactionSchema(context, installmentLoanStatus),
     isPrivate: (entry, completeLedger) =>
       usesPrivateAccount(completeLedger, entry) ||
       usesPrivateAccount(completeLedger, stored) ||

@@ -1,20 +1,22 @@
 import { useState, type ReactElement } from 'react';
 
+import type { CriterionControl } from './useTransactionFilter';
 import { Chip } from '../../components/Chip';
-import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { t } from '../../locales';
 
-interface FilterChipProps {
+interface FilterChipProps extends CriterionControl {
   title: string;
-  options: Option<string>[];
-  value: string | null;
-  onChange: (value: string | null) => void;
 }
 
 /** Opens the options while no value is chosen, and clears the value otherwise. */
-export function FilterChip({ title, options, value, onChange }: FilterChipProps): ReactElement {
+export function FilterChip({
+  title,
+  listOptions,
+  selected,
+  onChange,
+}: FilterChipProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const selected = options.find((option) => option.value === value);
   return (
     <>
       {selected ? (
@@ -31,7 +33,7 @@ export function FilterChip({ title, options, value, onChange }: FilterChipProps)
       {isOpen && (
         <OptionSheet
           title={title}
-          options={options}
+          options={listOptions()}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
         />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FilterChip } from './FilterChip';
@@ -36,7 +36,7 @@ export function TransactionsScreen(): ReactElement {
 }
 
 function SearchableTransactions({ ledger }: { ledger: Ledger }): ReactElement {
-  const { filter, isFiltered, search, bindCriterion, clear } = useTransactionFilter(ledger);
+  const { filter, search, bindCriterion, clear } = useTransactionFilter(ledger);
   const toolbar = (
     <>
       <SearchField label={t('transactions.searchPlaceholder')} {...search} />
@@ -49,35 +49,41 @@ function SearchableTransactions({ ledger }: { ledger: Ledger }): ReactElement {
   );
   return (
     <Screen title={t('common.tabs.transactions')} toolbar={toolbar}>
-      <TransactionList
-        // New results start at the top.
-        key={JSON.stringify(filter)}
-        ledger={ledger}
-        filter={filter}
-        accountId={filter.accountId}
-        onPressTransaction={useOpenTransaction()}
-        header={isFiltered ? <ResultSummary ledger={ledger} filter={filter} /> : null}
-        empty={
-          <EmptyState
-            icon="search"
-            title={t('transactions.noResultsTitle')}
-            message={t('transactions.noResultsMessage')}
-          >
-            <Button label={t('transactions.clearFilters')} variant="outline" onPress={clear} />
-          </EmptyState>
-        }
-      />
+      <Results ledger={ledger} filter={filter} onClear={clear} />
     </Screen>
   );
 }
 
-function ResultSummary({
-  ledger,
-  filter,
-}: {
+interface ResultsProps {
   ledger: Ledger;
   filter: TransactionFilter;
-}): ReactElement | null {
+  onClear: () => void;
+}
+
+/** Memoized, so that a keystroke renders only the toolbar until the deferred query follows. */
+const Results = memo(function Results({ ledger, filter, onClear }: ResultsProps): ReactElement {
+  const isFiltered = Object.values(filter).some(Boolean);
+  return (
+    <TransactionList
+      ledger={ledger}
+      filter={filter}
+      accountId={filter.accountId}
+      onPressTransaction={useOpenTransaction()}
+      header={isFiltered ? <ResultSummary ledger={ledger} filter={filter} /> : null}
+      empty={
+        <EmptyState
+          icon="search"
+          title={t('transactions.noResultsTitle')}
+          message={t('transactions.noResultsMessage')}
+        >
+          <Button label={t('transactions.clearFilters')} variant="outline" onPress={onClear} />
+        </EmptyState>
+      }
+    />
+  );
+});
+
+function ResultSummary({ ledger, filter }: Omit<ResultsProps, 'onClear'>): ReactElement | null {
   const { transactionCount, totals } = useMemo(
     () => getTransactionTotals(ledger, filter),
     [ledger, filter],

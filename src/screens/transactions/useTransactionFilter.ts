@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { buildAccountOptions } from '../../components/fields/AccountField';
 import { buildCategoryOptions, UNCATEGORIZED_OPTION } from '../../components/fields/CategoryField';
@@ -17,16 +17,30 @@ const NO_SELECTION: Record<Criterion, string | null> = {
   categoryId: null,
 };
 
-interface CriterionControl {
-  options: Option<string>[];
-  value: string | null;
+/** Formatting the months of ten years is slow, so options are built only when they are used. */
+const OPTION_BUILDERS: Record<Criterion, (ledger: Ledger, today: string) => Option<string>[]> = {
+  month: (ledger, today) =>
+    listMonths(ledger.transactionsByMonth).map((month) => ({
+      value: month,
+      label: formatMonth(month, today),
+      keywords: formatMonth(month),
+    })),
+  accountId: (ledger) => buildAccountOptions(ledger, { includesArchived: true }),
+  categoryId: (ledger) => [
+    ...CATEGORY_KINDS.flatMap((kind) => buildCategoryOptions(ledger.categories, kind)),
+    { ...UNCATEGORIZED_OPTION, value: UNCATEGORIZED_ID },
+  ],
+};
+
+export interface CriterionControl {
+  listOptions: () => Option<string>[];
+  selected: Option<string> | undefined;
   onChange: (value: string | null) => void;
 }
 
 interface TransactionFilterState {
   /** Its query lags behind the field, so that searching a long history never delays typing. */
   filter: TransactionFilter;
-  isFiltered: boolean;
   search: { value: string; onChange: (query: string) => void };
   bindCriterion: (criterion: Criterion) => CriterionControl;
   clear: () => void;
@@ -37,46 +51,41 @@ export function useTransactionFilter(ledger: Ledger): TransactionFilterState {
   const [selection, setSelection] = useState(NO_SELECTION);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
-  const options = useMemo(() => buildOptions(ledger, today), [ledger, today]);
 
   // A choice whose record was deleted stops filtering, because its chip no longer shows it.
-  const findValue = (criterion: Criterion): string | null =>
-    options[criterion].find(({ value }) => value === selection[criterion])?.value ?? null;
-  const month = findValue('month');
-  const accountId = findValue('accountId');
-  const categoryId = findValue('categoryId');
+  const selected = useMemo(() => {
+    const findOption = (criterion: Criterion): Option<string> | undefined =>
+      selection[criterion] === null
+        ? undefined
+        : OPTION_BUILDERS[criterion](ledger, today).find(
+            ({ value }) => value === selection[criterion],
+          );
+    return {
+      month: findOption('month'),
+      accountId: findOption('accountId'),
+      categoryId: findOption('categoryId'),
+    };
+  }, [ledger, today, selection]);
+  const month = selected.month?.value ?? null;
+  const accountId = selected.accountId?.value ?? null;
+  const categoryId = selected.categoryId?.value ?? null;
   const filter = useMemo(
     () => ({ month, accountId, categoryId, query: deferredQuery }),
     [month, accountId, categoryId, deferredQuery],
   );
+  const clear = useCallback(() => {
+    setSelection(NO_SELECTION);
+    setQuery('');
+  }, []);
 
   return {
     filter,
-    isFiltered: Object.values(filter).some(Boolean),
     search: { value: query, onChange: setQuery },
     bindCriterion: (criterion) => ({
-      options: options[criterion],
-      value: filter[criterion],
+      listOptions: () => OPTION_BUILDERS[criterion](ledger, today),
+      selected: selected[criterion],
       onChange: (value) => setSelection({ ...selection, [criterion]: value }),
     }),
-    clear: () => {
-      setSelection(NO_SELECTION);
-      setQuery('');
-    },
-  };
-}
-
-function buildOptions(ledger: Ledger, today: string): Record<Criterion, Option<string>[]> {
-  return {
-    month: listMonths(ledger.transactionsByMonth).map((month) => ({
-      value: month,
-      label: formatMonth(month, today),
-      keywords: formatMonth(month),
-    })),
-    accountId: buildAccountOptions(ledger, { includesArchived: true }),
-    categoryId: [
-      ...CATEGORY_KINDS.flatMap((kind) => buildCategoryOptions(ledger.categories, kind)),
-      { ...UNCATEGORIZED_OPTION, value: UNCATEGORIZED_ID },
-    ],
+    clear,
   };
 }
