@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import {
   useFormState,
   type FieldPath,
@@ -6,6 +7,7 @@ import {
 } from 'react-hook-form';
 
 export interface FormEditor<Values> {
+  /** Keeps its identity while the user types. */
   update: (changes: Partial<Values>) => void;
   getError: (name: keyof Values & string) => string | undefined;
 }
@@ -15,13 +17,14 @@ export function useFormEditor<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
 ): FormEditor<Values> {
   const { errors, isSubmitted } = useFormState({ control: form.control });
-  return {
-    update: (changes) => {
+  const update = useCallback(
+    (changes: Partial<Values>) => {
       for (const [name, value] of Object.entries(changes)) {
         form.setValue(name as FieldPath<Values>, value as never);
       }
       if (isSubmitted) void form.trigger();
     },
-    getError: (name) => errors[name]?.message as string | undefined,
-  };
+    [form, isSubmitted],
+  );
+  return { update, getError: (name) => errors[name]?.message as string | undefined };
 }

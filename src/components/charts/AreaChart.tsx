@@ -2,6 +2,7 @@ import { memo, useId, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CurveType, LineChart } from 'react-native-gifted-charts';
 import { LinearGradient, Stop } from 'react-native-svg';
+import { useShallow } from 'zustand/react/shallow';
 
 import { DragDetector } from './DragDetector';
 import { findNearestIndex, normalizeValues } from './scale';
@@ -19,7 +20,7 @@ const END_PADDING = 22;
 const MARKER_SIZE = 18;
 
 interface AreaChartProps {
-  /** Evenly spaced in time, oldest first, and not empty. Memoize it: a new array redraws the line. */
+  /** Evenly spaced in time, oldest first, and not empty. */
   values: readonly number[];
   /** The text equivalent for screen readers. */
   label: string;
@@ -42,13 +43,13 @@ export function AreaChart({
   const lineColor = useTheme().colors[color];
   const [width, onLayout] = useLayoutWidth();
   const plotWidth = width - END_PADDING;
-  const pointHeights = useMemo(
-    () =>
-      normalizeValues(values).map(
-        (fraction) => BOTTOM_PADDING + fraction * (height - TOP_PADDING - BOTTOM_PADDING),
-      ),
-    [values, height],
+  // Equal heights keep their array, so a change of the ledger redraws the line only if it moves.
+  const toPointHeights = useShallow((points: readonly number[]) =>
+    normalizeValues(points).map(
+      (fraction) => BOTTOM_PADDING + fraction * (height - TOP_PADDING - BOTTOM_PADDING),
+    ),
   );
+  const pointHeights = toPointHeights(values);
 
   const lastIndex = values.length - 1;
   const markerIndex = Math.min(selectedIndex ?? lastIndex, lastIndex);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CHART_RANGES, type ChartRange } from '../../domain/chartRanges';
@@ -16,7 +16,10 @@ interface RangeSelectorProps {
 }
 
 /** Sits under an AreaChart, at the bottom edge of a screen's summary. */
-export function RangeSelector({ value, onChange }: RangeSelectorProps): ReactElement {
+export const RangeSelector = memo(function RangeSelector({
+  value,
+  onChange,
+}: RangeSelectorProps): ReactElement {
   const styles = useStyles();
   const selectRange = (range: ChartRange): void => {
     playHaptic('tap');
@@ -46,7 +49,7 @@ export function RangeSelector({ value, onChange }: RangeSelectorProps): ReactEle
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', marginTop: -spacing.xs, marginBottom: -spacing.md },

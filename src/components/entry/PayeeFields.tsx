@@ -1,17 +1,12 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
 
+import { PayeeChips } from './PayeeChips';
 import type { EntrySectionProps } from './types';
-import { findLastCategoryId, normalizePayeeName, suggestPayees } from '../../domain/payees';
+import { findLastCategoryId } from '../../domain/payees';
 import { t } from '../../locales';
-import { sizes } from '../../theme/tokens';
-import { Chip, ChipRow } from '../Chip';
 import { Column } from '../Layout';
-import { Text } from '../Text';
 import { FieldRow } from '../fields/FieldRow';
 import { TextField } from '../fields/TextField';
-
-const MAX_CHIP_COUNT = 12;
 
 /**
  * The payee field, with `children` beside it. The chips above it are the most used payees, and
@@ -26,18 +21,21 @@ export function PayeeFields({
 }: PropsWithChildren<EntrySectionProps>): ReactElement {
   const { type, payeeName } = entry;
   const [query, setQuery] = useState('');
-  const suggestions = suggestPayees(ledger, type, query).slice(0, MAX_CHIP_COUNT);
   // The chosen category may have been deleted, or belong to another type.
   const keepsCategory = values.isCategoryChosen && values.categoryId === entry.categoryId;
 
-  const changePayee = (name: string): void =>
-    editor.update({
-      payeeName: name,
-      ...(!keepsCategory && {
-        categoryId: findLastCategoryId(ledger, type, name),
-        isCategoryChosen: false,
+  const { update } = editor;
+  const changePayee = useCallback(
+    (name: string) =>
+      update({
+        payeeName: name,
+        ...(!keepsCategory && {
+          categoryId: findLastCategoryId(ledger, type, name),
+          isCategoryChosen: false,
+        }),
       }),
-    });
+    [update, keepsCategory, ledger, type],
+  );
   const typePayee = (text: string): void => {
     setQuery(text);
     changePayee(text);
@@ -45,27 +43,13 @@ export function PayeeFields({
 
   return (
     <Column gap="sm">
-      {suggestions.length > 0 ? (
-        <ChipRow>
-          {suggestions.map(({ payee: { id, name } }) => (
-            <Chip
-              key={id}
-              label={name}
-              isSelected={normalizePayeeName(name) === normalizePayeeName(payeeName)}
-              onPress={() => changePayee(name === payeeName ? '' : name)}
-            />
-          ))}
-        </ChipRow>
-      ) : (
-        // It takes the place of the chips, so that the field does not move while typing.
-        suggestPayees(ledger, type).length > 0 && (
-          <Column justify="center" style={styles.notice}>
-            <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
-              {t('entry.newPayee', { name: query.trim() })}
-            </Text>
-          </Column>
-        )
-      )}
+      <PayeeChips
+        ledger={ledger}
+        type={type}
+        query={query}
+        payeeName={payeeName}
+        onSelect={changePayee}
+      />
       <FieldRow>
         <TextField
           label={t(`entry.payees.${type}`)}
@@ -81,5 +65,3 @@ export function PayeeFields({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ notice: { minHeight: sizes.touchTarget } });

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { DateHeader } from '../../domain/transactionList';
 import type { CurrencyAmount } from '../../domain/valuation';
 import { useToday } from '../../hooks/useUserState';
 import { spacing } from '../../theme/tokens';
@@ -18,15 +17,18 @@ export function formatTotals(totals: CurrencyAmount[]): string {
 
 export const DateHeaderRow = memo(function DateHeaderRow({
   date,
-  totals,
-}: Omit<DateHeader, 'id'>): ReactElement {
+  totalsText,
+}: {
+  date: string;
+  totalsText: string;
+}): ReactElement {
   return (
     <Row justify="space-between" gap="xs" wrap testID="date-header" style={styles.header}>
       <Text role="heading" variant="section" color="textSecondary">
         {formatRelativeDate(date, useToday(), 'weekday')}
       </Text>
       <Text variant="caption" color="textSecondary" align="right" style={styles.totals}>
-        {formatTotals(totals)}
+        {totalsText}
       </Text>
     </Row>
   );

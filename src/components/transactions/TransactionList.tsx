@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DateHeaderRow } from './DateHeaderRow';
+import { DateHeaderRow, formatTotals } from './DateHeaderRow';
 import { TransactionRow } from './TransactionRow';
 import { describeTransaction, type DescriptionOptions } from './describeTransaction';
 import type { Ledger } from '../../domain/ledger';
@@ -60,7 +60,7 @@ export function TransactionList({
   const renderItem = ({ item }: { item: TransactionListItem }): ReactElement => (
     <View style={styles.item}>
       {isDateHeader(item) ? (
-        <DateHeaderRow date={item.date} totals={item.totals} />
+        <DateHeaderRow date={item.date} totalsText={formatTotals(item.totals)} />
       ) : (
         <TransactionRow
           transaction={item}
