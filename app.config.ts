@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
   ios: {
     bundleIdentifier: APP_ID,
     associatedDomains: apiUrl ? [`webcredentials:${new URL(apiUrl).hostname}`] : [],
@@ -37,6 +38,7 @@ const config: ExpoConfig = {
     },
     // Libraries and the project template declare these, and the app uses none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',

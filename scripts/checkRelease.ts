@@ -2,14 +2,20 @@
 // Fails if the bundles contain development code, or the app asks for an unexpected permission.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readFileSync, readdirSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
+
+import { dependencies } from '../package.json';
 
 const OUTPUT_DIRECTORY = 'dist/release';
 const DEVELOPMENT_SOURCE = /^\/?(dev|e2e|bench|integration|src\/testing)\//;
 
 // The camera needs WRITE_EXTERNAL_STORAGE before Android 10.
+// expo-screen-capture uses DETECT_SCREEN_CAPTURE on start-up, so blocking it would crash the app.
 const EXPECTED_ANDROID_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'CAMERA',
+  'DETECT_SCREEN_CAPTURE',
   'INTERNET',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
@@ -64,15 +70,33 @@ function checkBundles(): void {
   }
 }
 
+/** Gradle merges these into the app's manifest. */
+function listLibraryPermissions(): string[] {
+  return Object.keys(dependencies)
+    .map((name) => path.join('node_modules', name, 'android/src/main/AndroidManifest.xml'))
+    .filter((manifestPath) => existsSync(manifestPath))
+    .flatMap((manifestPath) => [
+      ...readFileSync(manifestPath, 'utf8').matchAll(
+        /<uses-permission[^>]*android:name="([^"]+)"/g,
+      ),
+    ])
+    .map(([, name]) => name!);
+}
+
 function checkPermissions(): void {
   const { android, ios } = JSON.parse(runExpo('config', '--type', 'introspect', '--json'))._internal
     .modResults;
   const declarations: { $: Record<string, string> }[] =
     android.manifest.manifest['uses-permission'];
-  const androidPermissions = declarations
-    .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
-    .map(({ $: attributes }) => attributes['android:name']?.replace('android.permission.', ''));
-  assert.deepEqual(androidPermissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
+  const permissions = new Set(listLibraryPermissions());
+  for (const { $: attributes } of declarations) {
+    if (attributes['tools:node'] === 'remove') permissions.delete(attributes['android:name']!);
+    else permissions.add(attributes['android:name']!);
+  }
+  assert.deepEqual(
+    [...permissions].map((name) => name.replace('android.permission.', '')).sort(),
+    EXPECTED_ANDROID_PERMISSIONS,
+  );
   assert.deepEqual(
     Object.keys(ios.infoPlist)
       .filter((key) => key.endsWith('UsageDescription'))
