@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
-import { calculatePercentage, divideAmount } from './money';
-import { convertCurrency, type CurrencyPair, type ExchangeRate } from './rates';
+import { calculatePercentage, convertAmount, divideAmount } from './money';
+import type { CurrencyPair, ExchangeRate } from './rates';
 
 /** A received amount further than this from the reference is probably mistyped. */
 const MAX_PLAUSIBLE_DEVIATION_PCT = 20;
@@ -24,20 +24,21 @@ export interface ExchangeAssessment {
   isImplausible: boolean;
 }
 
-/** Returns the amount sent less the amount received at `exchangeRate`, which is received per sent. */
-export function calculateTransferCost({
-  amountMinor,
-  toAmountMinor,
-  exchangeRate,
-}: {
+interface TransferAtRate {
   amountMinor: number;
   toAmountMinor: number;
+  /** Units received for one unit sent or, with `isRateInverted`, the other way round. */
   exchangeRate: string;
-}): number {
-  return amountMinor - divideAmount(toAmountMinor, exchangeRate);
+  isRateInverted?: boolean;
 }
 
-/** Compares an exchange of two positive amounts with `referenceRate`, which has either direction. */
+/** Returns the amount sent less the amount received, converted back at `exchangeRate`. */
+export function calculateTransferCost(transfer: TransferAtRate): number {
+  const convertBack = transfer.isRateInverted ? convertAmount : divideAmount;
+  return transfer.amountMinor - convertBack(transfer.toAmountMinor, transfer.exchangeRate);
+}
+
+/** Compares an exchange of two positive amounts with the rate of its pair, in either direction. */
 export function assessExchange(
   { amountMinor, currency, toAmountMinor, toCurrency }: Exchange,
   referenceRate: ExchangeRate | null,
@@ -46,11 +47,14 @@ export function assessExchange(
     toAmountMinor >= amountMinor
       ? { base: currency, quote: toCurrency, rate: divideToRate(toAmountMinor, amountMinor) }
       : { base: toCurrency, quote: currency, rate: divideToRate(amountMinor, toAmountMinor) };
-  const receivedMinor = convertCurrency(toAmountMinor, toCurrency, currency, referenceRate);
-  if (receivedMinor === null) {
-    return { obtainedRate, costMinor: null, costPct: null, isImplausible: false };
-  }
-  const costMinor = amountMinor - receivedMinor;
+  if (!referenceRate) return { obtainedRate, costMinor: null, costPct: null, isImplausible: false };
+
+  const costMinor = calculateTransferCost({
+    amountMinor,
+    toAmountMinor,
+    exchangeRate: referenceRate.rate,
+    isRateInverted: referenceRate.base === toCurrency,
+  });
   return {
     obtainedRate,
     costMinor,
