@@ -20,9 +20,13 @@ async function inspectRoutes(app: App, user, inspect: () => Promise<string[]>) {
   return findings;
 }
 
-function createAxeBuilder(page) {
+async function createAxeBuilder(page) {
+  // By default every run injects axe again, which takes longer than the analysis.
+  const isInjected = await page.evaluate(() => 'axe' in globalThis);
   // Legacy mode skips a blank page per run, which only cross-origin frames need.
-  return new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  return new AxeBuilder({ page, axeSource: isInjected ? ';' : undefined })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] });
 }
 
 async function listViolations(builder: AxeBuilder) {
@@ -33,18 +37,20 @@ async function listViolations(builder: AxeBuilder) {
 }
 
 test('every route has valid roles, labels and contrast in light mode', async ({ app, page }) => {
-  const builder = createAxeBuilder(page).withTags(WCAG_TAGS).disableRules(WEB_ONLY_RULES);
+  const inspect = async () =>
+    listViolations((await createAxeBuilder(page)).withTags(WCAG_TAGS).disableRules(WEB_ONLY_RULES));
 
-  const findings = await inspectRoutes(app, await signInDemoUser(), () => listViolations(builder));
+  const findings = await inspectRoutes(app, await signInDemoUser(), inspect);
 
   expect(findings).toEqual([]);
 });
 
 test('every route has enough contrast in dark mode', async ({ app, page }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
-  const builder = createAxeBuilder(page).withRules('color-contrast');
+  const inspect = async () =>
+    listViolations((await createAxeBuilder(page)).withRules('color-contrast'));
 
-  const findings = await inspectRoutes(app, await signInDemoUser(), () => listViolations(builder));
+  const findings = await inspectRoutes(app, await signInDemoUser(), inspect);
 
   expect(findings).toEqual([]);
 });

@@ -71,15 +71,26 @@ export async function listSampleVisits(app: App, user: ApiUser) {
   const selectTransaction = (type) =>
     selectFirst(records.transactions.filter((transaction) => transaction.type === type));
   const [expense] = selectTransaction('expense');
-  return listRouteVisits(app, {
-    accounts: selectFirst(accounts),
-    transactions: ['expense', 'transfer'].flatMap(selectTransaction),
-    categories: records.categories.filter(({ id }) => id === expense?.categoryId),
-    budgets: selectFirst(records.budgets),
-    loans: selectFirst(records.loans),
-    recurringRules: selectFirst(records.recurringRules),
-    payees: selectFirst(records.payees),
-  });
+  return listRouteVisits(
+    app,
+    {
+      accounts: selectFirst(accounts),
+      transactions: ['expense', 'transfer'].flatMap(selectTransaction),
+      categories: records.categories.filter(({ id }) => id === expense?.categoryId),
+      budgets: selectFirst(records.budgets),
+      loans: selectFirst(records.loans),
+      recurringRules: selectFirst(records.recurringRules),
+      payees: selectFirst(records.payees),
+    },
+    await findSharedAccount(user),
+  );
+}
+
+async function findSharedAccount(user: ApiUser) {
+  const [link] = (await user.request('GET', '/family')).owners;
+  if (!link) return undefined;
+  const { accounts } = await user.request('GET', `/shared/${link.ownerUid}`);
+  return { ownerUid: link.ownerUid, accountId: accounts[0].id };
 }
 
 /** Opens the route above a fresh tab navigator, and waits until it has been painted. */

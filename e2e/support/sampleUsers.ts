@@ -32,12 +32,12 @@ export async function createSingleCurrencyUser() {
   return user;
 }
 
-/** Clears the rates of KES, which no other test uses. */
+/** Clears the rates of LKR, which no other test uses. */
 export async function createUserWithoutRate() {
-  const user = await ApiUser.create('EUR', 'KES');
-  await setRates('KES', {});
+  const user = await ApiUser.create('EUR', 'LKR');
+  await setRates('LKR', {});
   const source = await addFirstExpense(user, 'EUR');
-  const destination = await addFirstExpense(user, 'KES');
+  const destination = await addFirstExpense(user, 'LKR');
   await user.createTransaction(source, {
     type: 'transfer',
     toAccountId: destination.id,

@@ -26,6 +26,8 @@ interface AreaChartProps {
   label: string;
   color?: ColorName;
   height?: number;
+  /** A change smaller than this fraction of the values does not fill the height. */
+  minSpanRatio?: number;
   selectedIndex: number | null;
   /** Receives the point under the finger during a drag, and null when it ends. */
   onSelect: (index: number | null) => void;
@@ -37,6 +39,7 @@ export function AreaChart({
   label,
   color = 'accent',
   height = 88,
+  minSpanRatio,
   selectedIndex,
   onSelect,
 }: AreaChartProps): ReactElement {
@@ -45,7 +48,7 @@ export function AreaChart({
   const plotWidth = width - END_PADDING;
   // Equal heights keep their array, so a change of the ledger redraws the line only if it moves.
   const toPointHeights = useShallow((points: readonly number[]) =>
-    normalizeValues(points).map(
+    normalizeValues(points, minSpanRatio).map(
       (fraction) => BOTTOM_PADDING + fraction * (height - TOP_PADDING - BOTTOM_PADDING),
     ),
   );

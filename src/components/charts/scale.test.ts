@@ -8,6 +8,10 @@ test.each([
   expect(normalizeValues(values)).toEqual(expected);
 });
 
+test('normalizeValues keeps a change below minSpanRatio near the midpoint', () => {
+  expect(normalizeValues([990, 1010], 0.04)).toEqual([0.25, 0.75]);
+});
+
 test.each([
   [-20, 0],
   [49, 0],

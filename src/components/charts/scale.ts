@@ -1,8 +1,13 @@
-/** Maps `values` linearly onto 0 to 1. Equal values all map to the midpoint. */
-export function normalizeValues(values: readonly number[]): number[] {
+/**
+ * Maps `values` linearly onto 0 to 1. Values that span less than `minSpanRatio` of their magnitude
+ * fill only part of that interval, around its midpoint.
+ */
+export function normalizeValues(values: readonly number[], minSpanRatio = 0): number[] {
   const minimum = Math.min(...values);
-  const span = Math.max(...values) - minimum;
-  return values.map((value) => (span === 0 ? 0.5 : (value - minimum) / span));
+  const maximum = Math.max(...values);
+  const midpoint = (minimum + maximum) / 2;
+  const span = Math.max(maximum - minimum, Math.abs(midpoint) * minSpanRatio);
+  return values.map((value) => (span === 0 ? 0.5 : 0.5 + (value - midpoint) / span));
 }
 
 /** Returns the index of the point nearest to `x`, of `pointCount` points spread over `width`. */

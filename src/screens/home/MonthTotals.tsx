@@ -25,7 +25,7 @@ export function MonthTotals(): ReactElement {
       style={{ minHeight: sizes.touchTarget }}
       testID="month-totals"
     >
-      <Row gap="md" align="stretch">
+      <Row gap="md" align="flex-start">
         <Total label={t('home.incomeIn', { month: formatMonth(month, today) })} amount={income} />
         <Total label={t('home.spending')} amount={negateReportAmount(expense)} />
       </Row>
@@ -35,8 +35,8 @@ export function MonthTotals(): ReactElement {
 
 function Total({ label, amount }: { label: string; amount: ReportAmount }): ReactElement {
   return (
-    <Column fill gap="xxs" justify="space-between">
-      <Text variant="caption" color="textSecondary">
+    <Column fill gap="xxs">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
       <ReportFigure amount={amount} size="medium" maxWidthRatio={0.375} />

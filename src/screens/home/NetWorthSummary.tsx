@@ -15,6 +15,9 @@ import { t } from '../../locales';
 import { selectRateHistory } from '../../store/selectors';
 import { formatMoney } from '../../utils/format';
 
+/** Otherwise a first small expense would be drawn as a drop over the whole height. */
+const MIN_SPAN_RATIO = 0.05;
+
 export function NetWorthSummary({ hasAccounts }: { hasAccounts: boolean }): ReactElement {
   const { hostCurrency } = useProfile();
   const today = useToday();
@@ -36,7 +39,12 @@ export function NetWorthSummary({ hasAccounts }: { hasAccounts: boolean }): Reac
       {hasAccounts && <HomeEquivalent point={point} />}
       {hasAccounts && chart && (
         <>
-          <AreaChart {...chart} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
+          <AreaChart
+            {...chart}
+            minSpanRatio={MIN_SPAN_RATIO}
+            selectedIndex={selectedIndex}
+            onSelect={setSelectedIndex}
+          />
           <RangeSelector value={range} onChange={setRange} />
         </>
       )}
