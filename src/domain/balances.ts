@@ -11,9 +11,9 @@ export const getBalances = memoizeByReference((ledger: Ledger): AmountsByAccount
   for (const account of ledger.accounts.values())
     balances.set(account.id, account.openingBalanceMinor);
   for (const transactions of ledger.transactionsByMonth.values()) {
-    for (const [accountId, changeMinor] of sumBalanceChanges(transactions)) {
+    sumBalanceChanges(transactions).forEach((changeMinor, accountId) => {
       if (balances.has(accountId)) addAmount(balances, accountId, changeMinor);
-    }
+    });
   }
   return balances;
 });
@@ -22,11 +22,12 @@ export const getBalances = memoizeByReference((ledger: Ledger): AmountsByAccount
 export const sumBalanceChanges = memoizeByReference(
   (transactions: readonly Transaction[]): AmountsByAccount => {
     const changes = new Map<string, number>();
-    for (const transaction of transactions) {
+    // At start-up this runs interpreted over every row, where forEach is faster than for-of.
+    transactions.forEach((transaction) => {
       addAmount(changes, transaction.accountId, getSignedAmount(transaction));
       if (transaction.toAccountId)
         addAmount(changes, transaction.toAccountId, getReceivedAmount(transaction));
-    }
+    });
     return changes;
   },
 );

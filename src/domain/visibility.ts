@@ -74,7 +74,7 @@ const filterMonth = memoizeByReference(
     }
     const visibleTransactions: Transaction[] = [];
     const hiddenLoanIds: string[] = [];
-    for (const transaction of transactions) {
+    transactions.forEach((transaction) => {
       if (usesOnly(accounts, transaction)) {
         visibleTransactions.push(transaction);
       } else if (usesOnly(allAccounts, transaction)) {
@@ -82,7 +82,7 @@ const filterMonth = memoizeByReference(
         if (visibleSide) visibleTransactions.push(visibleSide);
         if (transaction.loanId) hiddenLoanIds.push(transaction.loanId);
       }
-    }
+    });
     return { transactions: visibleTransactions, hiddenLoanIds };
   },
 );
