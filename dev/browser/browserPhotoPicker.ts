@@ -14,5 +14,6 @@ export const browserPhotoPicker: PhotoPicker = {
       };
       input.click();
     }),
+  takePendingResult: async () => ({ status: 'cancelled' }),
   openSettings: async () => undefined,
 };

@@ -1,13 +1,15 @@
 import { File } from 'expo-file-system';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerOptions,
+  type ImagePickerResult,
 } from 'expo-image-picker';
 import { Linking } from 'react-native';
 
-import type { PhotoPicker } from './types';
+import type { PhotoPicker, PhotoPickResult } from './types';
 
 // Recompressing keeps the photos of high-resolution cameras under the upload limit.
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 0.8 };
@@ -19,9 +21,17 @@ export const nativePhotoPicker: PhotoPicker = {
       return { status: 'denied' };
     }
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const uri = (await launchPicker(PICKER_OPTIONS)).assets?.[0]?.uri;
-    if (!uri) return { status: 'cancelled' };
-    return { status: 'picked', uri, byteCount: new File(uri).size };
+    return toPickResult(await launchPicker(PICKER_OPTIONS));
+  },
+  async takePendingResult() {
+    const result = await getPendingResultAsync();
+    if (result && 'code' in result) throw new Error(`The picker failed: ${result.message}`);
+    return toPickResult(result);
   },
   openSettings: () => Linking.openSettings(),
 };
+
+function toPickResult(result: ImagePickerResult | null): PhotoPickResult {
+  const uri = result?.assets?.[0]?.uri;
+  return uri ? { status: 'picked', uri, byteCount: new File(uri).size } : { status: 'cancelled' };
+}

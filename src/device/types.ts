@@ -94,6 +94,8 @@ export type PhotoPickResult =
 
 export interface PhotoPicker {
   pick(source: PhotoSource): Promise<PhotoPickResult>;
+  /** Returns, once, the result of a `pick` during which Android killed the app. */
+  takePendingResult(): Promise<PhotoPickResult>;
   /** Opens the system settings in which a denied permission can be granted. */
   openSettings(): Promise<void>;
 }

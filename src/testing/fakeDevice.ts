@@ -44,6 +44,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}) {
     },
     photoPicker: {
       pick: async () => ({ status: 'cancelled' as const }),
+      takePendingResult: async () => ({ status: 'cancelled' as const }),
       openSettings: async () => undefined,
     },
     openFileStore: createMemoryFileStores(),

@@ -10,9 +10,11 @@ import { writeCredentials } from '../services/auth';
 const CREDENTIALS = { uid: 'user-1', email: 'owner@example.com', token: 'token' };
 
 const controllers = [];
-afterEach(() =>
-  act(() => controllers.splice(0).forEach((controller) => controller.closeSession())),
-);
+afterEach(() => act(closeSessions));
+
+function closeSessions() {
+  controllers.splice(0).forEach((controller) => controller.closeSession());
+}
 
 /** Renders the whole app, offline, for a signed-in user whose cache holds `records`. */
 export async function renderApp(records: LedgerRecords = {}, device = createFakeDevice()) {
@@ -32,6 +34,13 @@ export async function renderApp(records: LedgerRecords = {}, device = createFake
     navigate,
     session: controller.store.getState().session,
   };
+}
+
+/** Keeps only what is stored, as after the process was killed. */
+export async function restartApp(device) {
+  act(closeSessions);
+  screen.unmount();
+  await mountApp(device);
 }
 
 export async function renderSignedOutApp() {

@@ -4,7 +4,6 @@ import { ActivityIndicator, Image, Keyboard, StyleSheet } from 'react-native';
 import { ReceiptViewer } from './ReceiptViewer';
 import { usePickReceipt } from './usePickReceipt';
 import type { ReceiptFieldState } from './useReceiptField';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useReceiptUri, type ReceiptReference } from '../../hooks/useReceipt';
 import { t } from '../../locales';
 import { createStylesHook, useTheme } from '../../theme/theme';
@@ -17,16 +16,12 @@ export function ReceiptField({
   receipt,
   isPending,
   error,
-  onChange,
+  ...control
 }: ReceiptFieldState): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const pickReceipt = usePickReceipt();
+  const pickAction = usePickReceipt(control);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const pickAction = useAsyncAction(async () => {
-    const receiptId = await pickReceipt();
-    if (receiptId) onChange({ receiptId });
-  });
 
   const handlePress = (): void => {
     Keyboard.dismiss();
@@ -35,7 +30,7 @@ export function ReceiptField({
   };
   const closeViewerWith = (receiptId: string | null): void => {
     setIsViewerOpen(false);
-    onChange({ receiptId });
+    control.onChange({ receiptId });
   };
   return (
     <>

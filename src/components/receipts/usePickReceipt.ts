@@ -1,14 +1,22 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { ReceiptControl } from './useReceiptField';
 import { useDevice, useSession } from '../../context/AppContext';
-import type { PhotoSource } from '../../device/types';
+import type { PhotoPickResult, PhotoSource } from '../../device/types';
+import { useAsyncAction, type AsyncAction } from '../../hooks/useAsyncAction';
 import { t } from '../../locales';
 import { toOriginalName } from '../../services/receipts/receiptFiles';
 import { MAX_RECEIPT_BYTES } from '../../services/receipts/requests';
 
 /**
- * Returns a function that lets the user pick a photo and stores it. It resolves to the new receipt
- * id, or to null. It explains failures in dialogs, because the full-screen view covers toasts.
+ * Lets the user pick a photo, stores it, and reports its receipt id to `onChange`. It explains
+ * failures in dialogs, because the full-screen view covers toasts.
  */
-export function usePickReceipt(): () => Promise<string | null> {
+export function usePickReceipt({
+  isPicking,
+  onPickingChange,
+  onChange,
+}: ReceiptControl): AsyncAction<[]> {
   const device = useDevice();
   const { dialogs, photoPicker } = device;
   const { receipts, privateSpace } = useSession();
@@ -28,21 +36,7 @@ export function usePickReceipt(): () => Promise<string | null> {
     if (choice) await photoPicker.openSettings();
   };
 
-  const importPhoto = async (source: PhotoSource): Promise<string | null> => {
-    // On Android the camera and the library put the app in the background.
-    const photo = await privateSpace.runWithoutLocking(() => photoPicker.pick(source));
-    if (photo.status === 'denied') await explainDenial();
-    if (photo.status !== 'picked') return null;
-    if (photo.byteCount > MAX_RECEIPT_BYTES) {
-      await explainFailure(t('receipts.tooLarge'));
-      return null;
-    }
-    const receiptId = device.generateId();
-    await receipts.files.originals.importFile(photo.uri, toOriginalName(receiptId));
-    return receiptId;
-  };
-
-  return async () => {
+  const pickPhoto = async (): Promise<PhotoPickResult> => {
     const source = await dialogs.choose<PhotoSource>({
       title: t('receipts.add'),
       message: t('receipts.sourceMessage'),
@@ -52,11 +46,35 @@ export function usePickReceipt(): () => Promise<string | null> {
         { value: 'camera', label: t('receipts.takePhoto') },
       ],
     });
+    if (!source) return { status: 'cancelled' };
+    // On Android the camera and the library put the app in the background.
+    return privateSpace.runWithoutLocking(() => photoPicker.pick(source));
+  };
+
+  const importPhoto = async (photo: PhotoPickResult): Promise<void> => {
+    if (photo.status === 'cancelled') return;
+    if (photo.status === 'denied') return explainDenial();
+    if (photo.byteCount > MAX_RECEIPT_BYTES) return explainFailure(t('receipts.tooLarge'));
+    const receiptId = device.generateId();
+    await receipts.files.originals.importFile(photo.uri, toOriginalName(receiptId));
+    onChange({ receiptId });
+  };
+
+  const attachPhoto = useAsyncAction(async (getPhoto: () => Promise<PhotoPickResult>) => {
+    onPickingChange(true);
     try {
-      return source && (await importPhoto(source));
+      await importPhoto(await getPhoto());
     } catch {
       await explainFailure(t('receipts.pickFailed'));
-      return null;
+    } finally {
+      onPickingChange(false);
     }
-  };
+  });
+
+  const resumeInterruptedPick = useEffectEvent(() => {
+    if (isPicking) attachPhoto.run(() => photoPicker.takePendingResult());
+  });
+  useEffect(() => resumeInterruptedPick(), []);
+
+  return { run: () => attachPhoto.run(pickPhoto), isRunning: attachPhoto.isRunning };
 }

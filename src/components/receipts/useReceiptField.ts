@@ -9,19 +9,26 @@ import { t } from '../../locales';
 import type { ApiErrorCode } from '../../services/api/client';
 import { describeErrorCode, showToast } from '../../utils/feedback';
 
-export interface ReceiptFieldState {
+/** Connects the field to the form's values, which its draft stores. */
+export interface ReceiptControl {
+  onChange: (change: ReceiptChange) => void;
+  /** A form that opens with this set was killed during a pick, and owns the pending photo. */
+  isPicking: boolean;
+  onPickingChange: (isPicking: boolean) => void;
+}
+
+export interface ReceiptFieldState extends ReceiptControl {
   /** The photo that the transaction will have after Save, or null for none. */
   receipt: ReceiptReference | null;
   isPending: boolean;
   /** Why the server refused the photo. */
   error: string | undefined;
-  onChange: (change: ReceiptChange) => void;
 }
 
 /** `value` is the form's own change, which its draft stores. It is null while untouched. */
 export function useReceiptField(
   transactionId: string,
-  { value, onChange }: { value: ReceiptChange | null; onChange: (change: ReceiptChange) => void },
+  { value, ...control }: ReceiptControl & { value: ReceiptChange | null },
 ): ReceiptFieldState {
   const ledger = useLedger();
   const stored = useMemo(
@@ -35,7 +42,7 @@ export function useReceiptField(
     receipt: receiptId ? { transactionId, receiptId } : null,
     isPending: !value && queueEntry !== undefined && !rejectionCode,
     error: rejectionCode && t('receipts.rejected', { reason: describeErrorCode(rejectionCode) }),
-    onChange,
+    ...control,
   };
 }
 

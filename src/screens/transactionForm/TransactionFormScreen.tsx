@@ -69,6 +69,8 @@ export function TransactionFormScreen({
   const receiptField = useReceiptField(recordId, {
     value: values.receipt,
     onChange: (receipt) => editor.update({ receipt }),
+    isPicking: values.isPickingReceipt,
+    onPickingChange: (isPickingReceipt) => editor.update({ isPickingReceipt }),
   });
 
   const actions = stored && (

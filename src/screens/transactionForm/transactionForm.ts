@@ -23,6 +23,7 @@ export interface TransactionValues extends EntryValues {
   interest: string;
   /** Null while the receipt is untouched. */
   receipt: ReceiptChange | null;
+  isPickingReceipt: boolean;
 }
 
 const transactionSchema = entrySchema
@@ -61,6 +62,7 @@ export function toTransactionValues(
     ...toEntryValues(fields),
     date: fields.date,
     receipt: null,
+    isPickingReceipt: false,
     interest: toAmountInput(fields.interestMinor ?? calculatedInterestMinor),
   };
 }
