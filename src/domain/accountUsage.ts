@@ -2,6 +2,7 @@ import { getBalances } from './balances';
 import type { Ledger } from './ledger';
 import type { Account, Entry, Loan } from './records';
 import { filterTransactions } from './transactionList';
+import { usesPrivateAccount } from './visibility';
 import { EMPTY_TRANSACTION_FIELDS, type TransactionFields } from './writes';
 
 export interface DeletionImpact {
@@ -53,13 +54,6 @@ export function getDeletionImpact(ledger: Ledger, accountId: string): DeletionIm
 
 /** Deleting such an account needs an unlock. */
 export function isLinkedToPrivateRecords(completeLedger: Ledger, accountId: string): boolean {
-  const usesPrivateAccount = (record: {
-    accountId: string;
-    toAccountId?: string | null;
-  }): boolean =>
-    [record.accountId, record.toAccountId].some(
-      (id) => id && completeLedger.accounts.get(id)?.private,
-    );
   const { blockingLoans } = getDeletionImpact(completeLedger, accountId);
   const loanIds = new Set<string | null>(blockingLoans.map(({ id }) => id));
   const loanPayments = filterTransactions(completeLedger, {}).filter(({ loanId }) =>
@@ -70,7 +64,7 @@ export function isLinkedToPrivateRecords(completeLedger: Ledger, accountId: stri
     ...listEntries(completeLedger, accountId),
     ...blockingLoans,
     ...loanPayments,
-  ].some(usesPrivateAccount);
+  ].some((record) => usesPrivateAccount(completeLedger, record));
 }
 
 /** Returns the transaction that brings `account` to `balanceMinor`, or null if it is there already. */

@@ -1,6 +1,6 @@
 import { getBalances } from './balances';
 import { getMonthTransactions } from './ledger';
-import { getVisibleLedger, HIDDEN_ACCOUNT_ID } from './visibility';
+import { getVisibleLedger, HIDDEN_ACCOUNT_ID, usesPrivateAccount } from './visibility';
 import {
   buildAccount,
   buildBudget,
@@ -124,4 +124,14 @@ test('a deleted category takes its budgets with it, and its children move to the
 
   expect(visible.budgets.size).toBe(0);
   expect(visible.categories.get(child.id)?.parentId).toBeNull();
+});
+
+test.each([
+  ['a public account', bank.id, false],
+  ['a private account', secret.id, true],
+  ['a hidden account', HIDDEN_ACCOUNT_ID, true],
+])('usesPrivateAccount of a transfer to %s', (_name, toAccountId, expected) => {
+  const ledger = buildLedger({ accounts: [bank, secret] });
+
+  expect(usesPrivateAccount(ledger, { accountId: bank.id, toAccountId })).toBe(expected);
 });

@@ -7,6 +7,11 @@ export const HIDDEN_ACCOUNT_ID = 'hidden';
 
 type Accounts = ReadonlyMap<string, Account>;
 
+export interface AccountReferences {
+  accountId?: string;
+  toAccountId?: string | null;
+}
+
 interface VisibleMonth {
   transactions: readonly Transaction[];
   /** The loans that were paid from a hidden account. */
@@ -57,6 +62,13 @@ export const getVisibleLedger = memoizeByReference(
 /** Such a transfer is read-only until the private space is unlocked. */
 export function hasHiddenSide({ accountId, toAccountId }: Entry): boolean {
   return accountId === HIDDEN_ACCOUNT_ID || toAccountId === HIDDEN_ACCOUNT_ID;
+}
+
+/** `ledger` must include private records. The hidden side of a transfer counts as private. */
+export function usesPrivateAccount(ledger: Ledger, record: AccountReferences | undefined): boolean {
+  return [record?.accountId, record?.toAccountId].some(
+    (id) => id === HIDDEN_ACCOUNT_ID || ledger.accounts.get(id ?? '')?.private,
+  );
 }
 
 const filterAccounts = memoizeByReference((accounts: Accounts, isUnlocked: boolean) =>

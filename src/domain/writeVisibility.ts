@@ -1,11 +1,6 @@
 import { findTransactions, type Ledger } from './ledger';
-import { getVisibleLedger } from './visibility';
+import { getVisibleLedger, type AccountReferences } from './visibility';
 import { getWrittenFields, type RecordWrite, type Write } from './writes';
-
-interface AccountReferences {
-  accountId?: string;
-  toAccountId?: string | null;
-}
 
 /**
  * Returns a predicate for those of `writes` that may be shown while the private space is locked.

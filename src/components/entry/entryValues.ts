@@ -11,7 +11,6 @@ import {
   type Profile,
   type TransactionType,
 } from '../../domain/records';
-import { HIDDEN_ACCOUNT_ID } from '../../domain/visibility';
 import type { EntryFields } from '../../domain/writes';
 import { t } from '../../locales';
 import {
@@ -146,14 +145,4 @@ export function resolveEntry(
     toCurrency,
     remittanceToCurrency,
   };
-}
-
-/** `ledger` must include private records. The hidden side of a transfer counts as private. */
-export function usesPrivateAccount(
-  ledger: Ledger,
-  entry: Pick<EntryFields, 'accountId' | 'toAccountId'> | undefined,
-): boolean {
-  return [entry?.accountId, entry?.toAccountId].some(
-    (id) => id === HIDDEN_ACCOUNT_ID || ledger.accounts.get(id ?? '')?.private,
-  );
 }

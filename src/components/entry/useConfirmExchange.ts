@@ -1,7 +1,8 @@
-import { usesPrivateAccount, type EntryContext } from './entryValues';
+import type { EntryContext } from './entryValues';
 import { getOtherCurrency } from '../../domain/accounts';
 import { convertCurrency, findRateOn } from '../../domain/rates';
 import { assessExchange } from '../../domain/transfers';
+import { usesPrivateAccount } from '../../domain/visibility';
 import type { EntryFields } from '../../domain/writes';
 import { useConfirm } from '../../hooks/useConfirm';
 import { t } from '../../locales';

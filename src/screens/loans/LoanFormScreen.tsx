@@ -19,6 +19,7 @@ import { DeleteRecordButton } from '../../components/sheets/DeleteRecordButton';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { findLoanStatus } from '../../domain/loanStatus';
 import { getScheduledBalance } from '../../domain/loans';
+import { usesPrivateAccount } from '../../domain/visibility';
 import { useField } from '../../hooks/useField';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useLedger, useProfile, useToday } from '../../hooks/useUserState';
@@ -35,8 +36,7 @@ export function LoanFormScreen({ route }: ScreenProps<'LoanForm'>): ReactElement
     defaultFields: buildDefaultLoan(ledger, useProfile().hostCurrency, today),
     toValues: toLoanValues,
     getSchema: () => createLoanSchema(ledger),
-    isPrivate: ({ accountId }, completeLedger) =>
-      completeLedger.accounts.get(accountId)?.private ?? false,
+    isPrivate: (loan, completeLedger) => usesPrivateAccount(completeLedger, loan),
   });
   const priorCountField = useField(form, 'priorInstallmentCount');
   const balanceField = useField(form, 'openingBalanceMinor');

@@ -13,6 +13,7 @@ import {
   previewPrepayment,
   type LoanStatus,
 } from '../../domain/loanStatus';
+import { usesPrivateAccount } from '../../domain/visibility';
 import { useCloseSheetWhen } from '../../hooks/useCloseScreen';
 import { useField } from '../../hooks/useField';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -52,7 +53,7 @@ function PrepaymentForm({ status }: { status: LoanStatus }): ReactElement {
     toValues: ({ accountId, date }) => ({ amountMinor: '', accountId, date }),
     getSchema: () =>
       z.object({ amountMinor: amountSchema, accountId: accountIdSchema, date: dateSchema }),
-    isPrivate: ({ accountId }, ledger) => ledger.accounts.get(accountId)?.private ?? false,
+    isPrivate: (payment, completeLedger) => usesPrivateAccount(completeLedger, payment),
   });
   // The balance includes this payment as soon as it is queued, so it must not be counted twice.
   const [statusBeforeSave, setStatusBeforeSave] = useState(status);

@@ -5,7 +5,6 @@ import { createTransactionSchema, isPresetPrivate, toTransactionValues } from '.
 import { IconButton } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { EntryFormFields } from '../../components/entry/EntryFormFields';
-import { usesPrivateAccount } from '../../components/entry/entryValues';
 import { useConfirmExchange } from '../../components/entry/useConfirmExchange';
 import { useEntryContext } from '../../components/entry/useEntryContext';
 import { DateField } from '../../components/fields/DateField';
@@ -16,6 +15,7 @@ import { DeleteRecordButton } from '../../components/sheets/DeleteRecordButton';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { buildDefaultEntry, buildDuplicate } from '../../domain/entryDefaults';
 import { findLoanStatus, getPaymentInterest } from '../../domain/loanStatus';
+import { usesPrivateAccount } from '../../domain/visibility';
 import { EMPTY_TRANSACTION_FIELDS, findFields } from '../../domain/writes';
 import { useFormEditor } from '../../hooks/useFormEditor';
 import { useRecordForm } from '../../hooks/useRecordForm';

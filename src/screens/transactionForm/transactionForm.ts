@@ -5,14 +5,13 @@ import {
   resolveEntry,
   toEntryFields,
   toEntryValues,
-  usesPrivateAccount,
   type EntryContext,
   type EntryValues,
 } from '../../components/entry/entryValues';
 import type { ReceiptChange } from '../../database/receiptQueue';
 import type { Ledger } from '../../domain/ledger';
 import type { LoanStatus } from '../../domain/loanStatus';
-import { getVisibleLedger } from '../../domain/visibility';
+import { getVisibleLedger, usesPrivateAccount } from '../../domain/visibility';
 import type { TransactionFields } from '../../domain/writes';
 import { t } from '../../locales';
 import { createAmountSchema, dateSchema } from '../../utils/fieldSchemas';
@@ -71,10 +70,8 @@ export function toTransactionValues(
  * A copy of a private transaction, or a payment on a private loan, shows private values whichever
  * account is chosen. `ledger` must include private records.
  */
-export function isPresetPrivate(
-  ledger: Ledger,
-  { accountId = '', toAccountId = null, loanId }: Partial<TransactionFields> = {},
-): boolean {
-  if (usesPrivateAccount(ledger, { accountId, toAccountId })) return true;
+export function isPresetPrivate(ledger: Ledger, preset: Partial<TransactionFields> = {}): boolean {
+  if (usesPrivateAccount(ledger, preset)) return true;
+  const { loanId } = preset;
   return !!loanId && ledger.loans.has(loanId) && !getVisibleLedger(ledger, false).loans.has(loanId);
 }
