@@ -1,10 +1,10 @@
 import { toOriginalName, type ReceiptFiles } from './receiptFiles';
 import { deleteReceipt, uploadReceipt } from './requests';
 import type { ReceiptChange, ReceiptQueue, ReceiptQueueEntry } from '../../database/receiptQueue';
-import { TaskQueue } from '../../database/taskQueue';
 import { findRecord } from '../../domain/ledger';
 import { ApiError, type ApiClient } from '../api/client';
 import { Backoff } from '../sync/backoff';
+import { CoalescingTask } from '../sync/coalescingTask';
 import type { SyncEngine } from '../sync/syncEngine';
 
 export interface ReceiptSenderOptions {
@@ -17,9 +17,8 @@ export interface ReceiptSenderOptions {
 
 /** Sends the receipt queue. It runs beside the outbox, so a slow upload holds up no other write. */
 export class ReceiptSender {
-  private readonly runs = new TaskQueue();
+  private readonly sendTask = new CoalescingTask(() => this.sendQueue());
   private readonly backoff = new Backoff();
-  private nextRun: Promise<void> | null = null;
   private isClosed = false;
 
   constructor(private readonly options: ReceiptSenderOptions) {}
@@ -41,11 +40,7 @@ export class ReceiptSender {
 
   /** Resolves after a run that starts after this call. A failure is retried, never thrown. */
   send(): Promise<void> {
-    this.nextRun ??= this.runs.run(() => {
-      this.nextRun = null;
-      return this.run();
-    });
-    return this.nextRun;
+    return this.sendTask.run();
   }
 
   close(): void {
@@ -53,7 +48,7 @@ export class ReceiptSender {
     this.backoff.reset();
   }
 
-  private async run(): Promise<void> {
+  private async sendQueue(): Promise<void> {
     if (this.backoff.isThrottled) return;
     let failure: { retryAfterMs?: number } | null = null;
     for (const [transactionId, entry] of this.options.queue.entries) {

@@ -1,8 +1,8 @@
 import { Backoff } from './backoff';
+import { CoalescingTask } from './coalescingTask';
 import { Downloader, type DownloaderOptions, type DownloadProgress } from './downloader';
 import { OutboxSender, type FailedWrite } from './outboxSender';
 import type { OutboxEntry } from '../../database/outbox';
-import { TaskQueue } from '../../database/taskQueue';
 import type { Ledger } from '../../domain/ledger';
 import { buildRepostWrites } from '../../domain/recurrence';
 import type { Write } from '../../domain/writes';
@@ -33,10 +33,9 @@ export interface SyncEngineOptions extends DownloaderOptions {
 export class SyncEngine {
   private readonly sender: OutboxSender;
   private readonly downloader: Downloader;
-  private readonly runs = new TaskQueue();
+  private readonly syncTask = new CoalescingTask(() => this.syncOnce());
   private readonly backoff = new Backoff();
   private readonly replyListeners = new Set<() => void>();
-  private nextRun: Promise<void> | null = null;
   private syncFailure: SyncFailure | null = null;
   private isClosed = false;
 
@@ -93,13 +92,9 @@ export class SyncEngine {
 
   /** Resolves after a run that starts after this call. A failure is published, never thrown. */
   sync(): Promise<void> {
-    this.nextRun ??= this.runs
-      .run(() => {
-        this.nextRun = null;
-        return this.run();
-      })
+    return this.syncTask
+      .run()
       .catch((error: unknown) => console.error('A listener of the sync state failed', error));
-    return this.nextRun;
   }
 
   /** Queues rejected entries again, in their original order and with new request ids. */
@@ -128,7 +123,7 @@ export class SyncEngine {
     this.backoff.reset();
   }
 
-  private async run(): Promise<void> {
+  private async syncOnce(): Promise<void> {
     if (this.isClosed || this.backoff.isThrottled) return;
     let retryAfterMs: number | undefined;
     try {
