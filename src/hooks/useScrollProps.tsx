@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAsyncAction } from './useAsyncAction';
 import { useSession } from '../context/AppContext';
 import { ScrollContext } from '../context/ScrollContext';
-import { refreshRates } from '../store/backgroundTasks';
+import { refreshRates } from '../store/rateTasks';
 import { useTheme } from '../theme/theme';
 import { sizes, spacing } from '../theme/tokens';
 

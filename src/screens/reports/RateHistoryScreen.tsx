@@ -16,7 +16,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCloseWhen } from '../../hooks/useCloseScreen';
 import { useProfile, useUserState } from '../../hooks/useUserState';
 import { t } from '../../locales';
-import { refreshRates } from '../../store/backgroundTasks';
+import { refreshRates } from '../../store/rateTasks';
 import { selectRateHistory } from '../../store/selectors';
 
 export function RateHistoryScreen(): ReactElement {
