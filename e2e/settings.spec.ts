@@ -78,7 +78,7 @@ test('deleting a category says what follows, and keeps its transactions', async 
   await openSettings(app, user, 'Categories');
 
   await app.tap('Groceries');
-  await app.tap('Delete category');
+  await app.tap('Delete');
   await expect(app.page.getByRole('alertdialog')).toContainText(
     'become Uncategorized. Its budget is deleted. Its subcategory moves to the top level.',
   );

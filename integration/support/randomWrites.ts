@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Ledger } from '../../src/domain/ledger';
+import { listAllTransactions, type Ledger } from '../../src/domain/ledger';
 import { PENDING_PAYEE_PREFIX } from '../../src/domain/payees';
 import type { Collection } from '../../src/domain/records';
 import type { RecordWrite } from '../../src/domain/writes';
@@ -24,7 +24,7 @@ const PAYEE_NAMES = [null, 'Bakery', 'Pharmacy'];
 
 export function listRecords(ledger: Ledger, collection: Collection) {
   return collection === 'transactions'
-    ? [...ledger.transactionsByMonth.values()].flat()
+    ? listAllTransactions(ledger)
     : [...ledger[collection].values()].filter(({ id }) => !id.startsWith(PENDING_PAYEE_PREFIX));
 }
 

@@ -1,5 +1,6 @@
 import { getBalances } from './balances';
 import type { Ledger } from './ledger';
+import { sumAmounts } from './money';
 import type { Account, Profile } from './records';
 
 export interface AccountWithBalance {
@@ -45,7 +46,7 @@ export function groupAccounts(
     const members = accounts.filter(({ account }) => account.currency === currency);
     return {
       currency,
-      totalMinor: members.reduce((total, { balanceMinor }) => total + balanceMinor, 0),
+      totalMinor: sumAmounts(members, ({ balanceMinor }) => balanceMinor),
       active: members.filter(({ account }) => !account.archived),
       archived: members.filter(({ account }) => account.archived),
     };

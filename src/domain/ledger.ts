@@ -83,6 +83,11 @@ export const listMonths = memoizeByReference((months: TransactionsByMonth): read
   [...months.keys()].sort().reverse(),
 );
 
+/** Returns every transaction, in no particular order. */
+export function listAllTransactions({ transactionsByMonth }: Ledger): Transaction[] {
+  return [...transactionsByMonth.values()].flat();
+}
+
 export function getMonthTransactions(ledger: Ledger, month: string): readonly Transaction[] {
   return ledger.transactionsByMonth.get(month) ?? NO_TRANSACTIONS;
 }

@@ -1,5 +1,5 @@
 import { compareNames } from './collation';
-import { getMonthTransactions, listMonths, type Ledger } from './ledger';
+import { getMonthTransactions, listAllTransactions, listMonths, type Ledger } from './ledger';
 import { memoizeByReference } from './memoize';
 import type { Payee, Transaction, TransactionType } from './records';
 import { foldText } from './search';
@@ -59,7 +59,7 @@ export function findLastCategoryId(
 export const listStoredPayees = memoizeByReference(
   (ledger: Ledger): Omit<PayeeSuggestion, 'lastCategoryId'>[] => {
     const useCounts = new Map<string | null, number>();
-    for (const { payeeId } of [...ledger.transactionsByMonth.values()].flat()) {
+    for (const { payeeId } of listAllTransactions(ledger)) {
       useCounts.set(payeeId, (useCounts.get(payeeId) ?? 0) + 1);
     }
     return [...ledger.payees.values()]

@@ -9,9 +9,7 @@ import { compareNames } from '../../domain/collation';
 import { t } from '../../locales';
 import { getCurrencyName } from '../../locales/currencyNames';
 import { fetchSupportedCurrencies } from '../../services/rates';
-import { describeError } from '../../utils/feedback';
-import { ErrorState } from '../EmptyState';
-import { Skeleton } from '../Skeleton';
+import { QueryPlaceholder } from '../QueryPlaceholder';
 import { OptionSheet, type Option } from '../sheets/OptionSheet';
 
 interface CurrencyFieldProps extends FieldProps {
@@ -36,14 +34,8 @@ export function CurrencyField({
     queryKey: ['currencies'],
     queryFn: () => fetchSupportedCurrencies(api),
   });
-  const fallback = query.error ? (
-    <ErrorState
-      title={t('setup.currenciesFailed')}
-      message={describeError(query.error)}
-      onRetry={() => void query.refetch()}
-    />
-  ) : (
-    <Skeleton />
+  const fallback = (
+    <QueryPlaceholder query={query} errorTitle={t('setup.currenciesFailed')} rowCount={4} />
   );
 
   const options: Option<string | null>[] = (query.data ?? [])

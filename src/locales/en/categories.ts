@@ -14,7 +14,6 @@ export const categories = {
   hasChildren: 'It has subcategories, so it stays at the top level.',
   icon: 'Icon',
   color: 'Colour',
-  delete: 'Delete category',
   deleteTitle: 'Delete “%{name}”?',
   deleteMessage: 'Its transactions are kept, and become Uncategorized.',
   deleteBudgets: { one: 'Its budget is deleted.', other: 'Its %{count} budgets are deleted.' },

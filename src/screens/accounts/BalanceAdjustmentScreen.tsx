@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   createAdjustmentSchema,
   createBalanceSchema,
   type AdjustmentValues,
 } from './balanceAdjustment';
+import { isShownNegative } from './balanceSign';
 import { Amount } from '../../components/Amount';
 import { Divider } from '../../components/Card';
+import { FigurePanel } from '../../components/FigurePanel';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { AmountField } from '../../components/fields/AmountField';
@@ -22,8 +24,7 @@ import { useRecordForm } from '../../hooks/useRecordForm';
 import { useLedger, useToday } from '../../hooks/useUserState';
 import { t } from '../../locales';
 import type { ScreenProps } from '../../navigation/types';
-import { createStylesHook } from '../../theme/theme';
-import { radius, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import type { SignDisplay } from '../../utils/numberFormatter';
 
 export function BalanceAdjustmentScreen({
@@ -36,7 +37,7 @@ export function BalanceAdjustmentScreen({
 
 function AdjustmentForm({ account }: { account: Account }): ReactElement {
   const { id: accountId, currency, isLiability } = account;
-  const styles = useStyles();
+
   const ledger = useLedger();
   const today = useToday();
   const recordedMinor = getBalances(ledger).get(accountId) ?? 0;
@@ -53,7 +54,7 @@ function AdjustmentForm({ account }: { account: Account }): ReactElement {
     },
     toValues: () => ({
       balance: '',
-      isBalanceNegative: isLiability ? recordedMinor > 0 : recordedMinor < 0,
+      isBalanceNegative: isShownNegative(recordedMinor, isLiability),
     }),
     getSchema: () => createAdjustmentSchema(ledger, account, today),
     isPrivate: () => account.private,
@@ -71,17 +72,17 @@ function AdjustmentForm({ account }: { account: Account }): ReactElement {
         sign={useField(form, 'isBalanceNegative')}
         autoFocus
       />
-      <View style={styles.figures}>
-        <FigureRow name="recordedBalance" amountMinor={recordedMinor} currency={currency} />
-        <FigureRow name="newBalance" amountMinor={realMinor} currency={currency} />
+      <FigurePanel>
+        <AmountRow name="recordedBalance" amountMinor={recordedMinor} currency={currency} />
+        <AmountRow name="newBalance" amountMinor={realMinor} currency={currency} />
         <Divider />
-        <FigureRow
+        <AmountRow
           name="difference"
           amountMinor={subtractKnownAmounts(realMinor, recordedMinor)}
           currency={currency}
           signDisplay="always"
         />
-      </View>
+      </FigurePanel>
       <Text variant="caption" color="textSecondary">
         {t('accountDetail.adjustment.explanation')}
       </Text>
@@ -89,7 +90,7 @@ function AdjustmentForm({ account }: { account: Account }): ReactElement {
   );
 }
 
-interface FigureRowProps {
+interface AmountRowProps {
   name: 'recordedBalance' | 'newBalance' | 'difference';
   /** Null while the field holds no amount. */
   amountMinor: number | null;
@@ -97,9 +98,9 @@ interface FigureRowProps {
   signDisplay?: SignDisplay;
 }
 
-function FigureRow({ name, amountMinor, ...amountProps }: FigureRowProps): ReactElement {
+function AmountRow({ name, amountMinor, ...amountProps }: AmountRowProps): ReactElement {
   return (
-    <Row testID={name} style={useStyles().figureRow}>
+    <Row testID={name} style={styles.amountRow}>
       <Column fill>
         <Text color="textSecondary">{t(`accountDetail.adjustment.${name}`)}</Text>
       </Column>
@@ -112,13 +113,4 @@ function FigureRow({ name, amountMinor, ...amountProps }: FigureRowProps): React
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  figures: {
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radius.field,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-  figureRow: { minHeight: spacing.xl },
-}));
+const styles = StyleSheet.create({ amountRow: { minHeight: spacing.xl } });

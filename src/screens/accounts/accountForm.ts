@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { MAX_BALANCE_MINOR, negateAmount } from '../../domain/money';
+import { isShownNegative, toSignedBalance } from './balanceSign';
+import { MAX_BALANCE_MINOR } from '../../domain/money';
 import { ACCOUNT_TYPES } from '../../domain/records';
 import type { Fields } from '../../domain/writes';
 import { createAmountSchema, nameSchema } from '../../utils/fieldSchemas';
@@ -19,8 +20,7 @@ export const accountFormSchema = z
   })
   .transform(({ balance, isBalanceNegative, ...fields }) => ({
     ...fields,
-    // For a liability the field holds the amount owed, which is stored negated.
-    openingBalanceMinor: isBalanceNegative === fields.isLiability ? balance : negateAmount(balance),
+    openingBalanceMinor: toSignedBalance(balance, isBalanceNegative, fields.isLiability),
   }));
 
 export type AccountValues = z.input<typeof accountFormSchema>;
@@ -46,6 +46,6 @@ export function toAccountValues({
   return {
     ...fields,
     balance: toAmountInput(openingBalanceMinor),
-    isBalanceNegative: fields.isLiability ? openingBalanceMinor > 0 : openingBalanceMinor < 0,
+    isBalanceNegative: isShownNegative(openingBalanceMinor, fields.isLiability),
   };
 }

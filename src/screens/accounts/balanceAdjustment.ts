@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { toSignedBalance } from './balanceSign';
 import { buildAdjustmentFields } from '../../domain/accountUsage';
 import type { Ledger } from '../../domain/ledger';
-import { MAX_AMOUNT_MINOR, MAX_BALANCE_MINOR, negateAmount } from '../../domain/money';
+import { MAX_AMOUNT_MINOR, MAX_BALANCE_MINOR } from '../../domain/money';
 import type { Account } from '../../domain/records';
 import type { TransactionFields } from '../../domain/writes';
 import { t } from '../../locales';
@@ -24,7 +25,7 @@ export function createBalanceSchema(account: Account): z.ZodType<number, Adjustm
       isBalanceNegative: z.boolean(),
     })
     .transform(({ balance, isBalanceNegative }) =>
-      isBalanceNegative === account.isLiability ? balance : negateAmount(balance),
+      toSignedBalance(balance, isBalanceNegative, account.isLiability),
     );
 }
 

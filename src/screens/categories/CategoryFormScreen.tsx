@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { CategoryStylePicker } from './CategoryStylePicker';
 import { ParentField } from './ParentField';
 import {
-  buildDeleteConfirmation,
   createCategorySchema,
   DEFAULT_CATEGORY,
+  describeDeletion,
   KIND_OPTIONS,
 } from './categoryForm';
-import { IconButton } from '../../components/Button';
 import { IconDisc } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/fields/TextField';
+import { DeleteRecordButton } from '../../components/sheets/DeleteRecordButton';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { isCategoryInUse } from '../../domain/categories';
 import type { CategoryKind } from '../../domain/records';
@@ -52,13 +52,10 @@ export function CategoryFormScreen({
       formActions={formActions}
       actions={
         category && (
-          <IconButton
-            icon="trash-outline"
-            label={t('categories.delete')}
-            color="danger"
-            fill={null}
+          <DeleteRecordButton
+            {...describeDeletion(ledger, category)}
+            remove={remove}
             disabled={formActions.isBusy}
-            onPress={() => remove(buildDeleteConfirmation(ledger, category))}
           />
         )
       }

@@ -53,7 +53,10 @@ export function createCategorySchema(
     .refine(isNameAvailable, { path: ['name'], error: t('categories.nameTaken') });
 }
 
-export function buildDeleteConfirmation(ledger: Ledger, { id, name }: Category): Confirmation {
+export function describeDeletion(
+  ledger: Ledger,
+  { id, name }: Category,
+): Pick<Confirmation, 'title' | 'message'> {
   const budgetCount = countCategoryBudgets(ledger, id);
   const childCount = countCategoryChildren(ledger, id);
   const sentences = [
@@ -64,6 +67,5 @@ export function buildDeleteConfirmation(ledger: Ledger, { id, name }: Category):
   return {
     title: t('categories.deleteTitle', { name }),
     message: sentences.filter(Boolean).join(' '),
-    confirmLabel: t('common.delete'),
   };
 }

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { FigureLayout, RowAmount } from '../../components/FigureLayout';
 import { IconDisc } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { negateAmount } from '../../domain/money';
+import { getSignedAmount } from '../../domain/balances';
 import type { RecurringRule } from '../../domain/records';
 import { useLedger, useToday } from '../../hooks/useUserState';
 import { t } from '../../locales';
@@ -22,7 +22,7 @@ export function RuleCard({ rule, status, onPress }: RuleCardProps): ReactElement
   const ledger = useLedger();
   const today = useToday();
   const { name, icon, color } = describeRule(ledger, rule);
-  const { type, accountId, amountMinor, currency } = rule.template;
+  const { type, accountId, currency } = rule.template;
   const isIncome = type === 'income';
   const isActive = status === 'active';
   const statusText = {
@@ -34,7 +34,7 @@ export function RuleCard({ rule, status, onPress }: RuleCardProps): ReactElement
   const figures = (
     <>
       <RowAmount
-        amountMinor={isIncome ? amountMinor : negateAmount(amountMinor)}
+        amountMinor={getSignedAmount(rule.template)}
         currency={currency}
         signDisplay="always"
         color={isActive ? (isIncome ? 'success' : 'text') : 'textSecondary'}

@@ -3,12 +3,12 @@ import { differenceInMinutes, formatDistanceStrict } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { QueryPlaceholder } from './QueryPlaceholder';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScrollScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSession } from '../../context/AppContext';

@@ -2,10 +2,10 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { AddPasskeyButton, PASSKEYS_QUERY_KEY } from './AddPasskeyButton';
-import { QueryPlaceholder } from './QueryPlaceholder';
 import { IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup, ListRow } from '../../components/ListRow';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScrollScreen } from '../../components/Screen';
 import { useDevice, useSession } from '../../context/AppContext';
 import { toDateString } from '../../domain/dates';

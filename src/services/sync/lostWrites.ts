@@ -1,7 +1,7 @@
 // Finds what a server lost when it was restored from a backup, by comparing it with the cache.
 import { applyWrites } from '../../domain/applyWrites';
-import { indexById, type Ledger } from '../../domain/ledger';
-import { normalizePayeeName, PENDING_PAYEE_PREFIX } from '../../domain/payees';
+import { indexById, listAllTransactions, type Ledger } from '../../domain/ledger';
+import { findPayeeByName, PENDING_PAYEE_PREFIX } from '../../domain/payees';
 import type { Collection, Records } from '../../domain/records';
 import {
   pickChangedFields,
@@ -117,8 +117,7 @@ function indexRecords(
   ledger: Ledger,
   collection: Collection,
 ): ReadonlyMap<string, Records[Collection]> {
-  if (collection === 'transactions')
-    return indexById([...ledger.transactionsByMonth.values()].flat());
+  if (collection === 'transactions') return indexById(listAllTransactions(ledger));
   if (collection !== 'payees') return ledger[collection];
   return indexById(
     [...ledger.payees.values()].filter(({ id }) => !id.startsWith(PENDING_PAYEE_PREFIX)),
@@ -132,8 +131,7 @@ function hasPayeeNamedLike(
   record: Records[Collection],
 ): boolean {
   if (collection !== 'payees' || !('name' in record)) return false;
-  const name = normalizePayeeName(record.name);
-  return [...ledger.payees.values()].some((payee) => normalizePayeeName(payee.name) === name);
+  return findPayeeByName(ledger, record.name) !== undefined;
 }
 
 function hasParent(record: Records[Collection]): boolean {

@@ -1,17 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { ErrorState } from '../../components/EmptyState';
-import { Skeleton } from '../../components/Skeleton';
-import { describeError } from '../../utils/feedback';
+import { ErrorState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+import { describeError } from '../utils/feedback';
 
 /** Replaces a list that the server has not sent. */
 export function QueryPlaceholder({
   query,
   errorTitle,
+  rowCount = 2,
 }: {
   query: UseQueryResult;
   errorTitle: string;
+  rowCount?: number;
 }): ReactElement {
   return query.error ? (
     <ErrorState
@@ -20,6 +22,6 @@ export function QueryPlaceholder({
       onRetry={() => void query.refetch()}
     />
   ) : (
-    <Skeleton rowCount={2} />
+    <Skeleton rowCount={rowCount} />
   );
 }
