@@ -36,13 +36,8 @@ function stopProcesses(exitCode: number): void {
 /** Returns false if the processes were stopped first. */
 async function waitForApi(): Promise<boolean> {
   while (process.exitCode === undefined) {
-    if (
-      await fetch(HEALTH_URL).then(
-        (response) => response.ok,
-        () => false,
-      )
-    )
-      return true;
+    const response = await fetch(HEALTH_URL).catch(() => null);
+    if (response?.ok) return true;
     await sleep(POLL_INTERVAL_MS);
   }
   return false;

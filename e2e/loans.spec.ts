@@ -58,7 +58,7 @@ test('a part-paid loan starts from the suggested balance and adds no transaction
   expect((await user.sync()).transactions).toEqual([]);
 });
 
-test('a due instalment is recorded from Home, and costs net worth only its interest', async ({
+test('a due installment is recorded from Home, and costs net worth only its interest', async ({
   app,
   user,
 }) => {
@@ -72,7 +72,7 @@ test('a due instalment is recorded from Home, and costs net worth only its inter
   await expect(app.getText('7,880.00 EUR')).toBeVisible();
 });
 
-test('paying extra previews the savings and is not an instalment', async ({ app, user }) => {
+test('paying extra previews the savings and is not an installment', async ({ app, user }) => {
   await createLoan(user);
   await app.open(user);
   await app.tap('Loans');

@@ -33,22 +33,26 @@ async function createLedger(user) {
     payeeName: 'Bakery',
   });
 
-  const secretText = { payeeName: 'SENTINEL payee', note: 'SENTINEL note' };
+  const privateFields = { payeeName: 'SENTINEL payee', note: 'SENTINEL note' };
   const expense = await user.createTransaction(euros, {
-    ...secretText,
+    ...privateFields,
     amountMinor: 5_500_000_00,
     categoryId: category.id,
   });
-  await user.createTransaction(euros, { ...secretText, type: 'income', amountMinor: 9_100_000_00 });
+  await user.createTransaction(euros, {
+    ...privateFields,
+    type: 'income',
+    amountMinor: 9_100_000_00,
+  });
   await user.createTransaction(main, {
-    ...secretText,
+    ...privateFields,
     type: 'transfer',
     toAccountId: pesos.id,
     amountMinor: 30_00,
     toAmountMinor: 830_000_000_00,
   });
   await user.createTransaction(pesos, {
-    ...secretText,
+    ...privateFields,
     type: 'transfer',
     toAccountId: main.id,
     amountMinor: 240_000_000_00,
@@ -73,12 +77,12 @@ async function createLedger(user) {
   const schedule = { frequency: 'monthly', startDate: getToday(), nextDue: getToday() };
   await user.createRecord('recurring-rules', {
     ...schedule,
-    template: { ...secretText, type: 'expense', accountId: euros.id, amountMinor: 1_700_000_00 },
+    template: { ...privateFields, type: 'expense', accountId: euros.id, amountMinor: 1_700_000_00 },
   });
   await user.createRecord('recurring-rules', {
     ...schedule,
     template: {
-      ...secretText,
+      ...privateFields,
       type: 'transfer',
       accountId: main.id,
       toAccountId: euros.id,

@@ -50,7 +50,7 @@ test('swapping currencies shows net worth in the other one', async ({ app, user 
   await expect(app.getText('30,000.00 PHP')).toBeVisible();
 });
 
-test('a subcategory is created with its icon and colour', async ({ app, user }) => {
+test('a subcategory is created with its icon and color', async ({ app, user }) => {
   const parent = await user.createCategory();
   await openSettings(app, user, 'Categories');
 

@@ -10,7 +10,7 @@ const HIDDEN_DEV_CONTROLS = '[data-testid=test-logins] { display: none }';
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
-// Ordered so that each step changes either the viewport or the colour scheme.
+// Ordered so that each step changes either the viewport or the color scheme.
 const VARIANTS = [
   { name: 'light-390', colorScheme: 'light', viewport: REGULAR_VIEWPORT },
   { name: 'dark-390', colorScheme: 'dark', viewport: REGULAR_VIEWPORT },

@@ -6,7 +6,7 @@ import { visitRoute, waitForPaint } from '../support/routes';
 import { signInDemoUser } from '../support/sampleUsers';
 
 const OUTPUT_PATH = resolve('docs/images/screens.png');
-// A 256-colour palette cuts the file's size to a third. Pillow is installed with the server.
+// A 256-color palette cuts the file's size to a third. Pillow is installed with the server.
 const QUANTIZE_SCRIPT = `
 import sys
 from PIL import Image

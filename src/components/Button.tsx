@@ -88,7 +88,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
-  /** The colour of the disc behind the icon, or null for none. */
+  /** The color of the disc behind the icon, or null for none. */
   fill?: ColorName | null;
   disabled?: boolean;
 }

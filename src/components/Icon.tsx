@@ -9,7 +9,7 @@ import { radius, shadows, sizes } from '../theme/tokens';
 
 export interface IconProps {
   icon: IconName;
-  /** The name of a theme colour, or a category's colour value. */
+  /** The name of a theme color, or a category's color value. */
   color?: ColorName | (string & {});
   size?: number;
 }
@@ -20,7 +20,7 @@ export function Icon({ icon, color = 'text', size = 22 }: IconProps): ReactEleme
   return <Ionicons aria-hidden name={icon} size={size} color={resolveColor(colors, color)} />;
 }
 
-/** An icon on a disc tinted with its own colour. `size` is the disc's diameter. */
+/** An icon on a disc tinted with its own color. `size` is the disc's diameter. */
 export function IconDisc({
   icon,
   color = 'accent',

@@ -30,7 +30,7 @@ export function SectionHeader({
   );
 }
 
-/** For example "Host · Euro", in that currency's colour. */
+/** For example "Host · Euro", in that currency's color. */
 export function CurrencyHeader({
   currency,
   children,

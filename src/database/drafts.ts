@@ -31,7 +31,7 @@ export class Drafts {
     private readonly drafts: Map<string, Draft>,
   ) {}
 
-  /** Drops the drafts in `queuedRequestIds`: the app died between queueing and clearing them. */
+  /** Drops the drafts in `queuedRequestIds`: the app was killed between queueing and clearing them. */
   static async open(scope: StorageScope, queuedRequestIds: ReadonlySet<string>): Promise<Drafts> {
     const drafts = new Map<string, Draft>();
     const obsoleteKeys: string[] = [];

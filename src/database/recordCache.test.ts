@@ -83,7 +83,7 @@ describe.each([
   ['an empty month', '2027-02-01', [moved, unchanged]],
   ['an occupied month', '2026-12-01', [{ ...unchanged, date: '2026-12-31' }, moved]],
 ])('a row that moves to %s', (_name, date, transactions) => {
-  test('counts once wherever the app dies, and the cursor moves only at the end', () =>
+  test('counts once wherever the app is killed, and the cursor moves only at the end', () =>
     runWithEachFailure(async (writeCount) => {
       const { storage, cache } = await createCache(transactions);
       const hasFailed = await moveWithFailure(cache, storage, writeCount, date);
@@ -95,7 +95,7 @@ describe.each([
       return hasFailed;
     }));
 
-  test('counts once if the app dies again while finishing the move', () =>
+  test('counts once if the app is killed again while finishing the move', () =>
     runWithEachFailure(async (writeCount) => {
       const { storage, cache } = await createCache(transactions);
       await moveWithFailure(cache, storage, 3, date);

@@ -32,7 +32,7 @@ const checkpointSchema = z.object({
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
 /**
- * The device's copy of the server's records. The app can die between two keys, so the checkpoint is
+ * The device's copy of the server's records. The app can be killed between two keys, so the checkpoint is
  * written last: a page that was stored in part is downloaded again.
  */
 export class RecordCache {

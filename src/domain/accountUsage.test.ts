@@ -21,11 +21,11 @@ import {
 const closed = buildAccount({ archived: true });
 const bank = buildAccount({ openingBalanceMinor: 100_00 });
 const wallet = buildAccount();
-const secret = buildAccount({ private: true });
+const privateAccount = buildAccount({ private: true });
 const walletLoan = buildLoan(wallet);
 
 function buildAccountLedger(records: LedgerRecords = {}) {
-  return buildLedger({ accounts: [closed, bank, wallet, secret], ...records });
+  return buildLedger({ accounts: [closed, bank, wallet, privateAccount], ...records });
 }
 
 test.each([
@@ -77,14 +77,14 @@ test.each([wallet, bank])(
 );
 
 test.each([
-  ['an unrelated expense', { transactions: [buildTransaction(secret)] }, false],
-  ['a transfer', { transactions: [buildTransfer(secret, wallet)] }, true],
+  ['an unrelated expense', { transactions: [buildTransaction(privateAccount)] }, false],
+  ['a transfer', { transactions: [buildTransfer(privateAccount, wallet)] }, true],
   [
     'a rule',
     {
       recurringRules: [
         buildRecurringRule(wallet, {
-          template: buildEntry(wallet, { type: 'transfer', toAccountId: secret.id }),
+          template: buildEntry(wallet, { type: 'transfer', toAccountId: privateAccount.id }),
         }),
       ],
     },
@@ -92,7 +92,10 @@ test.each([
   ],
   [
     'a loan payment',
-    { loans: [walletLoan], transactions: [buildTransaction(secret, { loanId: walletLoan.id })] },
+    {
+      loans: [walletLoan],
+      transactions: [buildTransaction(privateAccount, { loanId: walletLoan.id })],
+    },
     true,
   ],
 ])(

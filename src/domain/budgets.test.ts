@@ -15,7 +15,7 @@ import {
 } from '../testing/factories';
 
 const bank = buildAccount();
-const secret = buildAccount({ private: true });
+const privateAccount = buildAccount({ private: true });
 const food = buildCategory();
 const bakery = buildCategory({ parentId: food.id });
 
@@ -28,7 +28,7 @@ function listUsages(
     buildTransaction(bank, { categoryId: food.id, ...fields }),
   );
   const ledger = buildLedger({
-    accounts: [bank, secret],
+    accounts: [bank, privateAccount],
     categories: [food, bakery],
     budgets,
     transactions,
@@ -52,7 +52,7 @@ test.each([
   ['another currency', { currency: 'INR' }, 20_00],
   ['an adjustment', { isAdjustment: true }, 20_00],
   ['an income', { type: 'income' }, 20_00],
-  ['a locked private account', { accountId: secret.id }, 20_00],
+  ['a locked private account', { accountId: privateAccount.id }, 20_00],
 ] as const)('the spent amount with 20.00, and 55.00 in %s', (_, fields, spentMinor) => {
   expect(listUsages([{ amountMinor: 20_00 }, { amountMinor: 55_00, ...fields }])).toMatchObject([
     { spentMinor },

@@ -7,7 +7,7 @@ import { toDecimalText } from './money';
 import type { Account, Transaction } from './records';
 import { filterTransactions } from './transactionList';
 
-export const JSON_EXPORT_VERSION = 1;
+const JSON_EXPORT_VERSION = 1;
 
 /** Without it, Excel reads UTF-8 in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';

@@ -33,17 +33,17 @@ test('an untouched home balance changes only through the exchange rate', () => {
 });
 
 test('each kind of change has its own line', () => {
-  const secret = buildAccount({ private: true });
+  const privateAccount = buildAccount({ private: true });
   const loan = buildLoan(bank, { startDate: '2027-01-02' });
   const ledger = buildLedger({
-    accounts: [bank, household, secret],
+    accounts: [bank, household, privateAccount],
     loans: [loan],
     transactions: [
       buildTransaction(bank, { type: 'income', amountMinor: 4_000_00 }),
       buildTransaction(bank, { amountMinor: 500_00, loanId: loan.id, interestMinor: 120_00 }),
       buildTransaction(bank, { type: 'income', amountMinor: 7_00, isAdjustment: true }),
       buildTransfer(bank, household, { amountMinor: 100_00, toAmountMinor: 8_910_00 }),
-      buildTransfer(bank, secret, { amountMinor: 55_00 }),
+      buildTransfer(bank, privateAccount, { amountMinor: 55_00 }),
     ],
   });
 

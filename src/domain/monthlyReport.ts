@@ -25,7 +25,7 @@ import {
 import { hasHiddenSide } from './visibility';
 
 /** The lines of the breakdown, in the order in which they are shown. */
-export const BREAKDOWN_LINES = [
+const BREAKDOWN_LINES = [
   'netIncomeMinor',
   'loanPrincipalRepaidMinor',
   'newLoansMinor',

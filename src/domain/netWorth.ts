@@ -24,8 +24,8 @@ import {
   type DualAmount,
 } from './valuation';
 
-/** A longer history is drawn from month-end values. */
 const MIN_MONTHLY_SAMPLING_MONTH_COUNT = 12;
+/** A longer history is drawn from month-end values. */
 const MAX_SAMPLED_MONTH_COUNT = 24;
 
 export interface CurrencyColumn {

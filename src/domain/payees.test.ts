@@ -9,7 +9,7 @@ import {
 } from '../testing/factories';
 
 const bank = buildAccount();
-const secret = buildAccount({ private: true });
+const privateAccount = buildAccount({ private: true });
 const categories = ['food', 'household', 'gifts'].map((id) => buildCategory({ id }));
 const payees = ['Corner market', 'Marché', 'Kiosk', 'Employer', 'Jeweller'].map((name) =>
   buildPayee({ id: name, name }),
@@ -21,11 +21,11 @@ const transactions = [
   buildTransaction(bank, { payeeId: 'Marché' }),
   buildTransaction(bank, { payeeId: 'Kiosk' }),
   buildTransaction(bank, { payeeId: 'Employer', type: 'income' }),
-  buildTransaction(secret, { payeeId: 'Jeweller' }),
-  buildTransaction(secret, { payeeId: 'Corner market', categoryId: 'gifts' }),
+  buildTransaction(privateAccount, { payeeId: 'Jeweller' }),
+  buildTransaction(privateAccount, { payeeId: 'Corner market', categoryId: 'gifts' }),
 ];
 const ledger = getVisibleLedger(
-  buildLedger({ accounts: [bank, secret], categories, payees, transactions }),
+  buildLedger({ accounts: [bank, privateAccount], categories, payees, transactions }),
   false,
 );
 

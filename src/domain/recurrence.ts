@@ -82,7 +82,7 @@ export function listDueItems(ledger: Ledger, today: string): DueItem[] {
 }
 
 /** Returns the `nextDue` of a rule that is resumed `today`, which skips the paused period. */
-export function getResumedDueDate(rule: ScheduleState, today: string): string {
+function getResumedDueDate(rule: ScheduleState, today: string): string {
   if (rule.nextDue >= today) return rule.nextDue;
   return getNextDueDate({ ...rule, nextDue: addDaysToDate(today, -1) });
 }

@@ -17,23 +17,23 @@ import {
 } from '../testing/factories';
 
 const bank = buildAccount();
-const secret = buildAccount({ private: true, currency: 'INR' });
-const secretPayee = buildPayee({ name: 'Jeweller' });
+const privateAccount = buildAccount({ private: true, currency: 'INR' });
+const privatePayee = buildPayee({ name: 'Jeweller' });
 
 function buildVisibleLedger(records: LedgerRecords, isUnlocked = false) {
   const profile = buildProfile({ pinHash: 'hash' });
   return getVisibleLedger(
-    buildLedger({ profile, accounts: [bank, secret], ...records }),
+    buildLedger({ profile, accounts: [bank, privateAccount], ...records }),
     isUnlocked,
   );
 }
 
 describe('the records of a private account', () => {
   const records = {
-    payees: [secretPayee],
-    transactions: [buildTransaction(secret, { payeeId: secretPayee.id })],
-    recurringRules: [buildRecurringRule(secret)],
-    loans: [buildLoan(secret)],
+    payees: [privatePayee],
+    transactions: [buildTransaction(privateAccount, { payeeId: privatePayee.id })],
+    recurringRules: [buildRecurringRule(privateAccount)],
+    loans: [buildLoan(privateAccount)],
   };
 
   test.each([
@@ -55,10 +55,10 @@ test('a payee stays visible if a visible transaction or rule uses it', () => {
   const [shop, landlord] = [buildPayee(), buildPayee({ name: 'Landlord' })];
 
   const visible = buildVisibleLedger({
-    payees: [shop, secretPayee, landlord],
+    payees: [shop, privatePayee, landlord],
     transactions: [
       buildTransaction(bank, { payeeId: shop.id, date: '2020-01-01' }),
-      buildTransaction(secret, { payeeId: shop.id }),
+      buildTransaction(privateAccount, { payeeId: shop.id }),
     ],
     recurringRules: [
       buildRecurringRule(bank, { template: buildEntry(bank, { payeeId: landlord.id }) }),
@@ -73,17 +73,17 @@ test('a loan that was paid from a private account is removed', () => {
 
   const visible = buildVisibleLedger({
     loans: [loan],
-    transactions: [buildTransaction(secret, { loanId: loan.id })],
+    transactions: [buildTransaction(privateAccount, { loanId: loan.id })],
   });
 
   expect(visible.loans.size).toBe(0);
 });
 
 test('a transfer to a private account keeps only its visible side', () => {
-  const transfer = buildTransfer(bank, secret, {
+  const transfer = buildTransfer(bank, privateAccount, {
     toAmountMinor: 1_100_00,
     note: 'Ring',
-    payeeId: secretPayee.id,
+    payeeId: privatePayee.id,
   });
 
   const visible = buildVisibleLedger({ transactions: [transfer] });
@@ -100,7 +100,10 @@ test('a transfer to a private account keeps only its visible side', () => {
 });
 
 test('a transfer from a private account shows the amount that arrived', () => {
-  const transfer = buildTransfer(secret, bank, { amountMinor: 900_00, toAmountMinor: 10_00 });
+  const transfer = buildTransfer(privateAccount, bank, {
+    amountMinor: 900_00,
+    toAmountMinor: 10_00,
+  });
 
   const visible = buildVisibleLedger({ transactions: [transfer] });
 
@@ -128,10 +131,10 @@ test('a deleted category takes its budgets with it, and its children move to the
 
 test.each([
   ['a public account', bank.id, false],
-  ['a private account', secret.id, true],
+  ['a private account', privateAccount.id, true],
   ['a hidden account', HIDDEN_ACCOUNT_ID, true],
 ])('usesPrivateAccount of a transfer to %s', (_name, toAccountId, expected) => {
-  const ledger = buildLedger({ accounts: [bank, secret] });
+  const ledger = buildLedger({ accounts: [bank, privateAccount] });
 
   expect(usesPrivateAccount(ledger, { accountId: bank.id, toAccountId })).toBe(expected);
 });

@@ -149,7 +149,9 @@ function filterUsedPayees(
     if (unusedIds.size === 0) return payees;
     const usedIds = collectPayeeIds(entries);
     const smallerSet = usedIds.size < unusedIds.size ? usedIds : unusedIds;
-    smallerSet.forEach((id) => usedIds.has(id) && unusedIds.delete(id));
+    for (const id of smallerSet) {
+      if (usedIds.has(id)) unusedIds.delete(id);
+    }
   }
   return filterRecords(payees, ({ id }) => !unusedIds.has(id));
 }

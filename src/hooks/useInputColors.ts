@@ -4,7 +4,7 @@ import { useTheme } from '../theme/theme';
 
 const SELECTION_ALPHA = '55';
 
-/** Returns the colour props of a TextInput. */
+/** Returns the color props of a TextInput. */
 export function useInputColors(): TextInputProps {
   const { colors } = useTheme();
   return {

@@ -27,7 +27,7 @@ export function useProfile(): Profile {
   return profile;
 }
 
-/** The host currency is always the accent colour, and the home currency always teal. */
+/** The host currency is always the accent color, and the home currency always teal. */
 export function useCurrencyColor(currency: string): ColorName {
   return useUserState((state) =>
     selectProfile(state)?.homeCurrency === currency ? 'homeCurrency' : 'accent',

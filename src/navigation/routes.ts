@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { ScreenProps, StackParams } from './types';
 import { AccountDetailScreen } from '../screens/accounts/AccountDetailScreen';
 import { AccountFormScreen } from '../screens/accounts/AccountFormScreen';
+import { BalanceAdjustmentScreen } from '../screens/accounts/BalanceAdjustmentScreen';
 import { BudgetFormScreen } from '../screens/budgets/BudgetFormScreen';
 import { BudgetsScreen } from '../screens/budgets/BudgetsScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
@@ -12,26 +13,25 @@ import { LoanDetailScreen } from '../screens/loans/LoanDetailScreen';
 import { LoanFormScreen } from '../screens/loans/LoanFormScreen';
 import { LoansScreen } from '../screens/loans/LoansScreen';
 import { PrepaymentFormScreen } from '../screens/loans/PrepaymentFormScreen';
-import { BalanceAdjustmentScreen } from '../screens/accounts/BalanceAdjustmentScreen';
 import { PayeeFormScreen } from '../screens/payees/PayeeFormScreen';
 import { PayeesScreen } from '../screens/payees/PayeesScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PinPromptScreen } from '../screens/privateSpace/PinPromptScreen';
+import { PrivateSpaceScreen } from '../screens/privateSpace/PrivateSpaceScreen';
 import { RecurringRuleFormScreen } from '../screens/recurring/RecurringRuleFormScreen';
 import { RecurringRulesScreen } from '../screens/recurring/RecurringRulesScreen';
 import { RejectedWritesScreen } from '../screens/rejectedWrites/RejectedWritesScreen';
-import { DevicesScreen } from '../screens/security/DevicesScreen';
-import { PasskeysScreen } from '../screens/security/PasskeysScreen';
 import { MonthlyReportScreen } from '../screens/reports/MonthlyReportScreen';
 import { RateHistoryScreen } from '../screens/reports/RateHistoryScreen';
 import { RemittancesScreen } from '../screens/reports/RemittancesScreen';
+import { DevicesScreen } from '../screens/security/DevicesScreen';
+import { PasskeysScreen } from '../screens/security/PasskeysScreen';
 import { CurrenciesScreen } from '../screens/settings/CurrenciesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SharedAccountScreen } from '../screens/shared/SharedAccountScreen';
 import { TransactionFormScreen } from '../screens/transactionForm/TransactionFormScreen';
 import { FilteredTransactionsScreen } from '../screens/transactions/FilteredTransactionsScreen';
-import { PrivateSpaceScreen } from '../screens/privateSpace/PrivateSpaceScreen';
-import { SharedAccountScreen } from '../screens/shared/SharedAccountScreen';
 
 export type Routes = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
 
@@ -90,8 +90,6 @@ export const SHEET_ROUTES: Routes = {
 
   // Private space
   PinPrompt: PinPromptScreen,
-
-  // Sharing
 
   // Settings
   CategoryForm: CategoryFormScreen,

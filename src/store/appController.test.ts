@@ -141,7 +141,7 @@ describe('a 401', () => {
     expect(app.sessionEndCodes).toEqual(['unauthorized']);
   });
 
-  test('is acted on again if the app dies while erasing', () =>
+  test('is acted on again if the app is killed while erasing', () =>
     runWithEachFailure(async (writeCount) => {
       const { api, app } = await startWithData();
       jest.spyOn(console, 'error').mockImplementation();

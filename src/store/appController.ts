@@ -162,7 +162,7 @@ export class AppController {
         await session.receipts.files.removeDownloads();
         if (!keepsOutbox) await session.receipts.files.removeOriginals();
       } finally {
-        // If the app dies earlier, the next start receives a 401 and erases the rest.
+        // If the app is killed earlier, the next start receives a 401 and erases the rest.
         await removeCredentials(this.device.secureStorage);
       }
     });

@@ -14,19 +14,19 @@ import {
 } from '../testing/factories';
 
 const main = buildAccount();
-const secret = buildAccount({ private: true });
+const privateAccount = buildAccount({ private: true });
 const missing = buildAccount();
 const publicPayee = buildPayee();
 const privatePayee = buildPayee({ name: 'Jeweller' });
 const publicExpense = buildTransaction(main, { payeeId: publicPayee.id });
 const privatelyPaidLoan = buildLoan(main);
-const privateExpense = buildTransaction(secret, {
+const privateExpense = buildTransaction(privateAccount, {
   payeeId: privatePayee.id,
   loanId: privatelyPaidLoan.id,
 });
 const cache = buildLedger({
   profile: buildProfile({ pinHash: 'hash' }),
-  accounts: [main, secret],
+  accounts: [main, privateAccount],
   payees: [publicPayee, privatePayee],
   loans: [privatelyPaidLoan],
   transactions: [publicExpense, privateExpense],
@@ -70,12 +70,15 @@ test.each([
 });
 
 test.each([
-  ['a private expense', buildCreation('transactions', buildTransaction(secret))],
-  ['a transfer to a private account', buildCreation('transactions', buildTransfer(main, secret))],
+  ['a private expense', buildCreation('transactions', buildTransaction(privateAccount))],
+  [
+    'a transfer to a private account',
+    buildCreation('transactions', buildTransfer(main, privateAccount)),
+  ],
   ['an expense on a deleted account', buildCreation('transactions', buildTransaction(missing))],
   [
     'a move out of a private account',
-    buildUpdate('transactions', buildTransaction(secret), { accountId: main.id }),
+    buildUpdate('transactions', buildTransaction(privateAccount), { accountId: main.id }),
   ],
   [
     'an edit of a transaction that has since become private',
@@ -84,8 +87,11 @@ test.each([
   ['a new private account', buildCreation('accounts', buildAccount({ private: true }))],
   ['making an account private', buildUpdate('accounts', main, { private: true })],
   ['an edit of a deleted account', buildUpdate('accounts', missing)],
-  ['a rule on a private account', buildCreation('recurringRules', buildRecurringRule(secret))],
-  ['a loan on a private account', buildCreation('loans', buildLoan(secret))],
+  [
+    'a rule on a private account',
+    buildCreation('recurringRules', buildRecurringRule(privateAccount)),
+  ],
+  ['a loan on a private account', buildCreation('loans', buildLoan(privateAccount))],
   ['a loan paid from a private account', buildUpdate('loans', privatelyPaidLoan)],
   ['a payee of only private transactions', buildUpdate('payees', privatePayee)],
 ])('%s is listed only while unlocked', (_name, write) => {
@@ -108,7 +114,7 @@ test.each([
 
 test('a refused loan is hidden by its refused private payment', () => {
   const loan = buildLoan(main);
-  const payment = buildTransaction(secret, { loanId: loan.id });
+  const payment = buildTransaction(privateAccount, { loanId: loan.id });
 
   expect(
     selectNotSavedCount(
@@ -131,7 +137,7 @@ test('unreadable entries count only while unlocked', () => {
 });
 
 test('the waiting count leaves out private and accepted entries', () => {
-  const writes = [main, main, secret].map((account) =>
+  const writes = [main, main, privateAccount].map((account) =>
     buildCreation('transactions', buildTransaction(account)),
   );
 

@@ -26,7 +26,7 @@ export function selectHidesPrivateEntries(state: UserState): boolean {
 }
 
 /** The one source of outbox entries for every list and count on screen. */
-export function selectVisibleOutbox(state: UserState): readonly OutboxEntry[] {
+function selectVisibleOutbox(state: UserState): readonly OutboxEntry[] {
   return selectHidesPrivateEntries(state) && state.outbox.length > 0
     ? filterPublicEntries(state.outbox, state.cache, selectCompleteLedger(state))
     : state.outbox;

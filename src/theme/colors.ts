@@ -1,4 +1,4 @@
-// Text colours reach a contrast of 4.5:1 on both `background` and `card`.
+// Text colors reach a contrast of 4.5:1 on both `background` and `card`.
 export const LIGHT_COLORS = {
   background: '#F0F0F0',
   card: '#FFFFFF',
@@ -46,7 +46,7 @@ export const DARK_COLORS: Colors = {
   addButtonRing: '#FFFFFF4D',
 };
 
-/** The logo keeps these colours in both themes. */
+/** The logo keeps these colors in both themes. */
 export const BRAND_COLORS = { sea: '#1F66D6', hostShore: '#FFFFFF', homeShore: '#6FE3D8' };
 
 /** A category stores one of these names. Each reaches 3:1 on the card of both themes. */
@@ -64,7 +64,7 @@ export const CATEGORY_COLORS = {
 
 export type CategoryColorName = keyof typeof CATEGORY_COLORS;
 
-/** Returns a `#RRGGBB` colour at the opacity of icon discs. */
+/** Returns a `#RRGGBB` color at the opacity of icon discs. */
 export function toTint(color: string): string {
   return `${color}24`;
 }

@@ -20,7 +20,7 @@ interface BarChartProps {
   onSelect: (index: number | null) => void;
 }
 
-/** Bars in the home currency's colour, across a parent with the standard gutter. */
+/** Bars in the home currency's color, across a parent with the standard gutter. */
 export function BarChart({ bars, label, selectedIndex, onSelect }: BarChartProps): ReactElement {
   const styles = useStyles();
   const [width, onLayout] = useLayoutWidth(2 * spacing.lg);

@@ -20,7 +20,7 @@ interface FormSheetProps extends PropsWithChildren {
 }
 
 /**
- * The content of a form route. The buttons ride on the keyboard, and the focused field scrolls clear
+ * The content of a form route. The buttons stay above the keyboard, and the focused field scrolls clear
  * of both. Closing the sheet keeps the draft; only Cancel discards it.
  */
 export function FormSheet({

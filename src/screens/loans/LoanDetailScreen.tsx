@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
 import { formatMoney } from '../../utils/format';
 
-/** Older payments are folded away, so that the next one is on the first screen. */
+/** Older payments are collapsed, so that the next one is on the first screen. */
 const RECENT_PAYMENT_COUNT = 2;
 
 export function LoanDetailScreen({
@@ -33,7 +33,7 @@ export function LoanDetailScreen({
   const { loan } = status;
   const { rows, totalInterestMinor } = getLoanSchedule(status);
   const nextIndex = rows.findIndex((row) => row.state === 'next');
-  const foldedCount = showsAllRows ? 0 : Math.max(nextIndex - RECENT_PAYMENT_COUNT, 0);
+  const collapsedCount = showsAllRows ? 0 : Math.max(nextIndex - RECENT_PAYMENT_COUNT, 0);
 
   const header = (
     <>
@@ -47,9 +47,9 @@ export function LoanDetailScreen({
             {t('loans.totalInterest', { amount: formatMoney(totalInterestMinor, loan.currency) })}
           </Text>
         </SectionHeader>
-        {foldedCount > 0 && (
+        {collapsedCount > 0 && (
           <Button
-            label={t('loans.showEarlier', { count: foldedCount })}
+            label={t('loans.showEarlier', { count: collapsedCount })}
             variant="plain"
             isCompact
             onPress={() => setShowsAllRows(true)}
@@ -70,7 +70,7 @@ export function LoanDetailScreen({
         />
       }
     >
-      <ScheduleList rows={rows.slice(foldedCount)} header={header} />
+      <ScheduleList rows={rows.slice(collapsedCount)} header={header} />
     </Screen>
   );
 }

@@ -77,7 +77,7 @@ export function createLoanSchema(ledger: Ledger): z.ZodType<Fields['loans'], Loa
     .custom<LoanValues>()
     .transform(applyPartPaidSwitch)
     .pipe(fieldsSchema)
-    .transform(fixOpeningBalance);
+    .transform(storeSuggestedBalance);
 }
 
 export function buildDefaultLoan(ledger: Ledger, currency: string, today: string): Fields['loans'] {
@@ -126,8 +126,8 @@ function applyPartPaidSwitch({
     : { ...values, priorInstallmentCount: '0', openingBalanceMinor: null };
 }
 
-/** Stores the suggested balance, so that a later change of rate does not rewrite the past. */
-function fixOpeningBalance(fields: Fields['loans']): Fields['loans'] {
+/** With a stored opening balance, a later change of `annualRatePct` leaves prior installments alone. */
+function storeSuggestedBalance(fields: Fields['loans']): Fields['loans'] {
   if (fields.openingBalanceMinor !== null || fields.priorInstallmentCount === 0) return fields;
   return {
     ...fields,

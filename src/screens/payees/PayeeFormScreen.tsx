@@ -25,7 +25,7 @@ export function PayeeFormScreen({ route: { params } }: ScreenProps<'PayeeForm'>)
       z.object({ name: nameSchema.refine(isNameAvailable, t('errors.api.payee_exists')) }),
   });
 
-  const forgetPayee = (): void =>
+  const deletePayee = (): void =>
     remove({
       title: t('payees.forgetTitle'),
       message: t('payees.forgetMessage'),
@@ -46,7 +46,7 @@ export function PayeeFormScreen({ route: { params } }: ScreenProps<'PayeeForm'>)
           icon="trash-outline"
           variant="danger"
           disabled={formActions.isBusy}
-          onPress={forgetPayee}
+          onPress={deletePayee}
         />
       )}
     </FormSheet>

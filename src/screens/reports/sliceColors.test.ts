@@ -2,7 +2,7 @@ import { assignSliceColors } from './sliceColors';
 import { buildCategory } from '../../testing/factories';
 import { CATEGORY_COLORS } from '../../theme/colors';
 
-test('a repeated colour is replaced by one that no other slice uses', () => {
+test('a repeated color is replaced by one that no other slice uses', () => {
   const slices = ['red', 'red', 'blue'].map((color) => ({
     category: buildCategory({ color }),
     amountMinor: 100,

@@ -2,7 +2,7 @@ import type { SpendingSlice } from '../../domain/spendingSlices';
 import { CATEGORY_COLORS } from '../../theme/colors';
 import { getCategoryIconStyle } from '../../theme/icons';
 
-/** Gives each slice its category's colour, or an unused one if "Other" or a larger slice has it. */
+/** Gives each slice its category's color, or an unused one if "Other" or a larger slice has it. */
 export function assignSliceColors(slices: readonly SpendingSlice[]): string[] {
   const preferredColors = slices.map(({ category }) =>
     category === 'other' ? CATEGORY_COLORS.grey : getCategoryIconStyle(category).color,

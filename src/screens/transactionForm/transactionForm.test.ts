@@ -114,11 +114,11 @@ test.each([
   [{ accountId: 'secret' }, true],
   [{ accountId: 'bank', loanId: 'paid-in-private' }, true],
 ])('isPresetPrivate of %j is %s', (preset, expected) => {
-  const secret = buildAccount({ id: 'secret', private: true });
+  const privateAccount = buildAccount({ id: 'secret', private: true });
   const completeLedger = buildLedger({
-    accounts: [bank, secret],
+    accounts: [bank, privateAccount],
     loans: [buildLoan(bank, { id: 'loan' }), buildLoan(bank, { id: 'paid-in-private' })],
-    transactions: [buildTransaction(secret, { loanId: 'paid-in-private' })],
+    transactions: [buildTransaction(privateAccount, { loanId: 'paid-in-private' })],
   });
 
   expect(isPresetPrivate(completeLedger, preset)).toBe(expected);

@@ -76,7 +76,7 @@ describe('a reset', () => {
       { nextCursor: SECOND_CURSOR, resetCount: 1, isReset: params.since === FIRST_CURSOR },
     );
 
-  test('clears the cache, the outbox and the drafts, wherever the app dies', () =>
+  test('clears the cache, the outbox and the drafts, wherever the app is killed', () =>
     runWithEachFailure(async (writeCount) => {
       const { api, app } = await startStubbedApp({
         accounts: [account],
@@ -154,7 +154,7 @@ describe('a restored server', () => {
   }
 
   test.each([
-    ['the app dies', (app) => app.restart()],
+    ['the app is killed', (app) => app.restart()],
     ['a storage write fails', (app) => app.storage.recover()],
   ])('leaves each lost record in the outbox once, wherever %s', (_name, resumeApp) =>
     runWithEachFailure(async (writeCount) => {

@@ -17,7 +17,7 @@ export interface DownloaderOptions {
   outbox: Outbox;
   generateId: () => string;
   onRejected: (error: ApiError) => void;
-  /** Clears whatever else belongs to the deleted data. It runs again if the app dies meanwhile. */
+  /** Clears whatever else belongs to the deleted data. It runs again if the app is killed meanwhile. */
   onReset: () => Promise<void>;
 }
 

@@ -141,7 +141,7 @@ describe('a refused creation', () => {
     return { api, app };
   }
 
-  test('is sent again with a later edit that corrects it, wherever the app dies', () =>
+  test('is sent again with a later edit that corrects it, wherever the app is killed', () =>
     runWithEachFailure(async (writeCount) => {
       const { api, app } = await queueAfterCreation(
         buildUpdate('accounts', account, { name: 'Corrected' }),
