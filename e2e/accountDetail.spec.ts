@@ -34,15 +34,7 @@ test('deleting names what goes with the account, and removes it', async ({ app, 
 });
 
 test('an account that a loan uses can only be archived', async ({ app, user, page }) => {
-  await user.createRecord('loans', {
-    name: 'Car',
-    currency: 'EUR',
-    principalMinor: 1_000_00,
-    annualRatePct: '5',
-    termMonths: 12,
-    startDate: getToday(),
-    accountId: account.id,
-  });
+  await user.createLoan(account, { name: 'Car' });
   await openDetail(app, user);
 
   await app.tap('Delete');

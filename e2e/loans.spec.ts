@@ -2,18 +2,9 @@ import { getToday } from './support/api';
 import { expect, test } from './support/app';
 import { addMonthsToDate } from '../src/domain/dates';
 
-async function createLoan(user, fields = {}) {
+async function createAccountWithLoan(user, fields = {}) {
   const account = await user.createAccount({ openingBalanceMinor: 20_000_00 });
-  return user.createRecord('loans', {
-    name: 'Car loan',
-    currency: 'EUR',
-    principalMinor: 12_000_00,
-    annualRatePct: '12',
-    termMonths: 12,
-    startDate: getToday(),
-    accountId: account.id,
-    ...fields,
-  });
+  return user.createLoan(account, fields);
 }
 
 async function openLoanForm(app, user) {
@@ -62,7 +53,7 @@ test('a due installment is recorded from Home, and costs net worth only its inte
   app,
   user,
 }) => {
-  await createLoan(user, { startDate: addMonthsToDate(getToday(), -1) });
+  await createAccountWithLoan(user, { startDate: addMonthsToDate(getToday(), -1) });
   await app.open(user);
   await expect(app.getText('8,000.00 EUR')).toBeVisible();
 
@@ -73,7 +64,7 @@ test('a due installment is recorded from Home, and costs net worth only its inte
 });
 
 test('paying extra previews the savings and is not an installment', async ({ app, user }) => {
-  await createLoan(user);
+  await createAccountWithLoan(user);
   await app.open(user);
   await app.tap('Loans');
   await app.tap(/^Car loan/);
@@ -91,7 +82,7 @@ test('paying extra previews the savings and is not an installment', async ({ app
 });
 
 test('a 600-month schedule renders only the rows near the screen', async ({ app, user, page }) => {
-  await createLoan(user, { termMonths: 600 });
+  await createAccountWithLoan(user, { termMonths: 600 });
   await app.open(user);
   await app.tap('Loans');
 

@@ -1,5 +1,6 @@
 import { ApiUser } from './support/api';
 import { expect, test } from './support/app';
+import { setPin } from './support/pin';
 
 async function openSettings(app, user, row?) {
   await app.open(user);
@@ -180,11 +181,7 @@ test('Delete account removes the login and returns to Sign in', async ({ app, us
 
 for (const action of ['Delete all data', 'Delete account']) {
   test(`${action} deletes nothing without the current PIN`, async ({ app, user }) => {
-    await user.request('PUT', '/profile/pin', {
-      pinHash: 'a'.repeat(64),
-      pinSalt: 'b'.repeat(32),
-      pinLength: 4,
-    });
+    await setPin(user);
     await user.createAccount();
     await openSettings(app, user);
 

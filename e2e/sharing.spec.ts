@@ -71,9 +71,7 @@ for (const [name, changeAccess] of Object.entries(ACCESS_CHANGES)) {
 
     await expect(page.getByText(/Household|School books/)).toHaveCount(0);
     await expect(page.getByRole('tab', { name: 'Shared' })).toBeVisible();
-    await expect
-      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-      .not.toMatch(/Household|School books/);
+    await expect.poll(() => app.readStorage()).not.toMatch(/Household|School books/);
   });
 }
 

@@ -232,15 +232,7 @@ test.describe('an existing transaction', () => {
 });
 
 test('a loan payment keeps its type, and shows the principal part', async ({ app, user, page }) => {
-  const loan = await user.createRecord('loans', {
-    name: 'Car loan',
-    currency: 'EUR',
-    principalMinor: 12_000_00,
-    annualRatePct: '12',
-    termMonths: 12,
-    startDate: getToday(),
-    accountId: account.id,
-  });
+  const loan = await user.createLoan(account);
   await user.createTransaction(account, {
     amountMinor: 500_00,
     loanId: loan.id,

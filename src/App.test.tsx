@@ -6,7 +6,7 @@ import * as authService from './services/auth';
 import * as rateService from './services/rates';
 import { buildAccount, buildProfile } from './testing/factories';
 import { renderApp, renderSignedOutApp } from './testing/renderApp';
-import { createDeferred } from './testing/stubApi';
+import { createDeferred } from './testing/timing';
 import { showToast } from './utils/feedback';
 
 const PRIVATE_ACCOUNT = buildAccount({ name: 'Reserve', private: true });

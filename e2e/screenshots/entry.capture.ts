@@ -1,8 +1,8 @@
 // The states of the forms, of search and of unsent entries.
-import { resolve } from 'node:path';
 
 import { captureScreen } from './capture';
 import { test } from '../support/app';
+import { PHOTO_PATH, pickPhoto } from '../support/receipts';
 import { visitRoute } from '../support/routes';
 import { signInDemoUser } from '../support/sampleUsers';
 
@@ -18,10 +18,7 @@ test('states: pickers, transfer and receipt', async ({ app, page }) => {
     await app.getSheet(label).getByRole('button', { name: 'Close' }).last().click();
   }
 
-  await app.tap('Add a receipt');
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.answerDialog('Choose a photo');
-  await (await fileChooser).setFiles(resolve(__dirname, '../fixtures/receipt.jpg'));
+  await pickPhoto(app, PHOTO_PATH);
   await app.tap('View receipt');
   await page.getByRole('img', { name: 'Photo of the receipt' }).first().waitFor();
   await captureScreen(app, 'states/receipt');

@@ -98,6 +98,19 @@ export class ApiUser {
     });
   }
 
+  createLoan(account, fields = {}) {
+    return this.createRecord('loans', {
+      name: 'Car loan',
+      currency: account.currency,
+      principalMinor: 12_000_00,
+      annualRatePct: '12',
+      termMonths: 12,
+      startDate: getToday(),
+      accountId: account.id,
+      ...fields,
+    });
+  }
+
   createTransaction(account, fields = {}) {
     return this.createRecord('transactions', {
       type: 'expense',

@@ -33,12 +33,12 @@ function previewWrites(...writes: Write[]) {
   );
 }
 
-function buildCreation(id: string, fields: object): Write {
+function buildExpenseCreation(id: string, fields: object): Write {
   return { action: 'create', collection: 'transactions', id, fields: { ...previous, ...fields } };
 }
 
 test('a created transaction is stamped with the time at which it was queued', () => {
-  const preview = previewWrites(buildCreation('new', { amountMinor: 3_00 }));
+  const preview = previewWrites(buildExpenseCreation('new', { amountMinor: 3_00 }));
 
   expect(findRecord(preview, 'transactions', 'new')).toMatchObject({
     amountMinor: 3_00,
@@ -48,21 +48,21 @@ test('a created transaction is stamped with the time at which it was queued', ()
 });
 
 test('a creation that the cache already holds changes nothing', () => {
-  const preview = previewWrites(buildCreation(expense.id, { amountMinor: 3_00 }));
+  const preview = previewWrites(buildExpenseCreation(expense.id, { amountMinor: 3_00 }));
 
   expect(findRecord(preview, 'transactions', expense.id)).toBe(expense);
 });
 
 test('a payee name matches ignoring case and surrounding spaces', () => {
-  const preview = previewWrites(buildCreation('new', { payeeName: ' CORNER market ' }));
+  const preview = previewWrites(buildExpenseCreation('new', { payeeName: ' CORNER market ' }));
 
   expect(findRecord(preview, 'transactions', 'new')?.payeeId).toBe(payee.id);
 });
 
 test('two writes with one new payee name add one payee', () => {
   const preview = previewWrites(
-    buildCreation('first', { payeeName: 'Kiosk' }),
-    buildCreation('second', { payeeName: 'kiosk' }),
+    buildExpenseCreation('first', { payeeName: 'Kiosk' }),
+    buildExpenseCreation('second', { payeeName: 'kiosk' }),
   );
 
   expect([...preview.payees.values()].map(({ name }) => name)).toEqual(['Corner market', 'Kiosk']);
@@ -94,7 +94,9 @@ test.each([
   ['2027-04-01', '2027-04-01'],
   ['2027-02-01', '2027-03-01'],
 ])('a post with the next due date %s leaves the rule at %s', (recurringNextDue, expected) => {
-  const preview = previewWrites(buildCreation('new', { recurringId: rule.id, recurringNextDue }));
+  const preview = previewWrites(
+    buildExpenseCreation('new', { recurringId: rule.id, recurringNextDue }),
+  );
 
   expect(preview.recurringRules.get(rule.id)?.nextDue).toBe(expected);
 });
@@ -115,9 +117,9 @@ test.each([
 
 test('applying a changing queue incrementally equals applying it whole', () => {
   const candidates = [
-    buildCreation('first', { payeeName: 'Baker' }),
-    buildCreation('second', { payeeName: payee.name, date: '2026-11-05' }),
-    buildCreation('third', { recurringId: rule.id, recurringNextDue: '2027-04-01' }),
+    buildExpenseCreation('first', { payeeName: 'Baker' }),
+    buildExpenseCreation('second', { payeeName: payee.name, date: '2026-11-05' }),
+    buildExpenseCreation('third', { recurringId: rule.id, recurringNextDue: '2027-04-01' }),
     buildUpdate('transactions', { ...expense, id: 'first' }, { date: '2026-11-05' }),
     buildUpdate('transactions', expense, { payeeName: 'baker' }),
     buildUpdate('payees', payee, { name: 'Baker' }),
@@ -138,7 +140,10 @@ test('applying a changing queue incrementally equals applying it whole', () => {
 });
 
 test('a queued transaction keeps its identity when another write is queued', () => {
-  const writes = ['first', 'second'].map((id) => ({ write: buildCreation(id, {}), queuedAt: 0 }));
+  const writes = ['first', 'second'].map((id) => ({
+    write: buildExpenseCreation(id, {}),
+    queuedAt: 0,
+  }));
   const before = applyWritesIncrementally(ledger, writes.slice(0, 1));
 
   const after = applyWritesIncrementally(ledger, writes);

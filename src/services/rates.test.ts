@@ -1,6 +1,7 @@
 import { selectLatestRate } from '../store/selectors';
 import { buildAccount, buildProfile, buildTransaction } from '../testing/factories';
-import { installFakeClock, NO_REPLY, startStubbedApp } from '../testing/stubApi';
+import { NO_REPLY, startStubbedApp } from '../testing/stubApi';
+import { installFakeClock } from '../testing/timing';
 import { buildCreation } from '../testing/writeFactories';
 
 const TWELVE_HOURS_MS = 12 * 60 * 60 * 1000;

@@ -3,13 +3,12 @@ import { runWithEachFailure } from '../testing/faultyStorage';
 import {
   buildErrorReply,
   buildPage,
-  createDeferred,
   CREDENTIALS,
-  installFakeClock,
   NO_REPLY,
   SECOND_CURSOR,
   startStubbedApp,
 } from '../testing/stubApi';
+import { createDeferred, installFakeClock } from '../testing/timing';
 import { buildCreation, buildDraft } from '../testing/writeFactories';
 
 const OTHER_CREDENTIALS = { uid: 'other', email: 'other@example.com', token: 'other-token' };

@@ -1,7 +1,8 @@
 import { io } from 'socket.io-client';
 
 import { selectIsOffline } from './selectors';
-import { installFakeClock, startStubbedApp } from '../testing/stubApi';
+import { startStubbedApp } from '../testing/stubApi';
+import { installFakeClock } from '../testing/timing';
 
 jest.mock('socket.io-client', () => {
   const { EventEmitter } = jest.requireActual('node:events');

@@ -2,7 +2,8 @@
 import { selectLatestRate } from './selectors';
 import fixture from '../testing/fixtures/storageVersion1.json';
 import { HeadlessApp } from '../testing/headlessApp';
-import { installFakeClock, NO_REPLY, StubApi } from '../testing/stubApi';
+import { NO_REPLY, StubApi } from '../testing/stubApi';
+import { installFakeClock } from '../testing/timing';
 
 let api: StubApi;
 let app: HeadlessApp;

@@ -1,13 +1,7 @@
 import { listAccounts } from '../../domain/accounts';
 import { buildProfile } from '../../testing/factories';
-import {
-  buildErrorReply,
-  createDeferred,
-  installFakeClock,
-  NO_REPLY,
-  startStubbedApp,
-  type Reply,
-} from '../../testing/stubApi';
+import { buildErrorReply, NO_REPLY, startStubbedApp, type Reply } from '../../testing/stubApi';
+import { createDeferred, installFakeClock } from '../../testing/timing';
 
 const CREATED_AT = '2027-01-05T10:00:00Z';
 

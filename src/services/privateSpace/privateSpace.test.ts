@@ -1,14 +1,8 @@
 import { computePinHash, hashNewPin } from './pin';
 import { buildProfile } from '../../testing/factories';
 import { createFakeDevice } from '../../testing/fakeDevice';
-import {
-  buildPage,
-  createDeferred,
-  CREDENTIALS,
-  installFakeClock,
-  SECOND_CURSOR,
-  startStubbedApp,
-} from '../../testing/stubApi';
+import { buildPage, CREDENTIALS, SECOND_CURSOR, startStubbedApp } from '../../testing/stubApi';
+import { createDeferred, installFakeClock } from '../../testing/timing';
 
 jest.mock('socket.io-client', () => ({ io: () => new Proxy({}, { get: () => socketMethod }) }));
 const socketMethod = () => ({ connect: jest.fn() });

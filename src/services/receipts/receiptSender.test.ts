@@ -2,13 +2,12 @@ import { buildAccount, buildTransaction } from '../../testing/factories';
 import {
   buildErrorReply,
   buildPage,
-  createDeferred,
   CREDENTIALS,
-  installFakeClock,
   NO_REPLY,
   SECOND_CURSOR,
   startStubbedApp,
 } from '../../testing/stubApi';
+import { createDeferred, installFakeClock } from '../../testing/timing';
 import { buildCreation, buildDraft } from '../../testing/writeFactories';
 
 const ACCOUNT = buildAccount({ id: 'account' });

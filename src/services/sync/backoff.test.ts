@@ -1,5 +1,5 @@
 import { Backoff } from './backoff';
-import { installFakeClock } from '../../testing/stubApi';
+import { installFakeClock } from '../../testing/timing';
 
 installFakeClock();
 

@@ -3,13 +3,12 @@ import { runWithEachFailure } from '../../testing/faultyStorage';
 import {
   buildErrorReply,
   buildPage,
-  createDeferred,
   FIRST_CURSOR,
-  installFakeClock,
   NO_REPLY,
   SECOND_CURSOR,
   startStubbedApp,
 } from '../../testing/stubApi';
+import { createDeferred, installFakeClock } from '../../testing/timing';
 import { buildCreation, buildDraft } from '../../testing/writeFactories';
 
 const THIRD_CURSOR = '2027-01-10T12:00:00.000000Z';

@@ -1,11 +1,7 @@
 import { buildAccount } from '../../testing/factories';
 import { runWithEachFailure } from '../../testing/faultyStorage';
-import {
-  buildErrorReply,
-  installFakeClock,
-  NO_REPLY,
-  startStubbedApp,
-} from '../../testing/stubApi';
+import { buildErrorReply, NO_REPLY, startStubbedApp } from '../../testing/stubApi';
+import { installFakeClock } from '../../testing/timing';
 import { buildCreation, buildDeletion, buildUpdate } from '../../testing/writeFactories';
 
 const HOUR_MS = 60 * 60 * 1000;

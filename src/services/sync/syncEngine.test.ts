@@ -3,12 +3,11 @@ import { buildAccount } from '../../testing/factories';
 import {
   buildErrorReply,
   buildPage,
-  createDeferred,
-  installFakeClock,
   NO_REPLY,
   SECOND_CURSOR,
   startStubbedApp,
 } from '../../testing/stubApi';
+import { createDeferred, installFakeClock } from '../../testing/timing';
 import { buildCreation, buildDraft } from '../../testing/writeFactories';
 
 const account = buildAccount({ id: 'first' });
