@@ -4,6 +4,7 @@ import type { OutboxEntry } from '../database/outbox';
 import type { Ledger } from '../domain/ledger';
 import { memoizeByReference } from '../domain/memoize';
 import { createPublicWriteFilter } from '../domain/writeVisibility';
+import { isUnsent } from '../services/sync/outboxSender';
 
 const filterPublicEntries = memoizeByReference(
   (outbox: readonly OutboxEntry[], cache: Ledger, ledger: Ledger) => {
@@ -46,10 +47,8 @@ export function selectRejectedEntries(state: UserState): readonly OutboxEntry[] 
 }
 
 export function selectWaitingCount(state: UserState): number {
-  return selectVisibleOutbox(state).filter(
-    ({ rejection, clientRequestId }) =>
-      !rejection && !state.acceptedRequestIds.has(clientRequestId),
-  ).length;
+  return selectVisibleOutbox(state).filter((entry) => isUnsent(entry, state.acceptedRequestIds))
+    .length;
 }
 
 /** An unreadable entry may be private. */

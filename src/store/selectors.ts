@@ -12,6 +12,7 @@ import {
 } from '../domain/rates';
 import type { Profile } from '../domain/records';
 import { getVisibleLedger } from '../domain/visibility';
+import { isUnsent } from '../services/sync/outboxSender';
 
 const applyOutbox = memoizeByReference((cache: Ledger, outbox: readonly OutboxEntry[]) =>
   applyWritesIncrementally(
@@ -24,7 +25,7 @@ const collectPendingIds = memoizeByReference(
   (outbox: readonly OutboxEntry[], acceptedRequestIds: ReadonlySet<string>): ReadonlySet<string> =>
     new Set(
       outbox
-        .filter((entry) => !entry.rejection && !acceptedRequestIds.has(entry.clientRequestId))
+        .filter((entry) => isUnsent(entry, acceptedRequestIds))
         .map(({ write }) => (write.action === 'saveProfile' ? 'profile' : write.id)),
     ),
 );

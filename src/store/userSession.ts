@@ -4,12 +4,7 @@ import type { UserState, UserStore } from './userState';
 import { Drafts } from '../database/drafts';
 import { Outbox, OUTBOX_SCOPE_NAME } from '../database/outbox';
 import { CACHE_SCOPE_NAME, RecordCache } from '../database/recordCache';
-import {
-  createDeviceScope,
-  createUserScope,
-  type KeyValueStorage,
-  type StorageScope,
-} from '../database/storage';
+import { createDeviceScope, createUserScope, type KeyValueStorage } from '../database/storage';
 import type { Device } from '../device/types';
 import { toDateString } from '../domain/dates';
 import type { ApiClient, ApiError } from '../services/api/client';
@@ -27,7 +22,6 @@ export interface UserSession {
   credentials: Credentials;
   store: UserStore;
   api: ApiClient;
-  scope: StorageScope;
   sync: SyncEngine;
   live: LiveUpdates;
   rates: RateService;
@@ -123,7 +117,6 @@ export async function openUserSession({
     credentials,
     store,
     api,
-    scope,
     sync,
     live,
     rates,

@@ -28,14 +28,10 @@ export function formatMoney(
 }
 
 /** For example `≈ 32.63 EUR`. A null amount reads "rate unavailable". */
-export function formatConversion(
-  amountMinor: number | null,
-  currency: string,
-  signDisplay?: SignDisplay,
-): string {
+export function formatConversion(amountMinor: number | null, currency: string): string {
   return amountMinor === null
     ? t('common.rateUnavailable')
-    : `≈\u00a0${formatMoney(amountMinor, currency, signDisplay)}`;
+    : `≈\u00a0${formatMoney(amountMinor, currency)}`;
 }
 
 /** Formats a decimal string, such as a percentage, with its digits unchanged. */

@@ -23,8 +23,6 @@ interface TransactionListProps extends DescriptionOptions {
   ledger: Ledger;
   /** Defaults to the transactions of `accountId` or `accountIds`, or to all of them. */
   filter?: TransactionFilter;
-  /** Replaces the matches of `filter`. */
-  items?: readonly TransactionListItem[];
   /** Scrolls with the rows, and has no gutter. */
   header?: ReactElement | null;
   empty?: ReactElement | null;
@@ -40,7 +38,6 @@ export function TransactionList({
   accountId,
   accountIds,
   filter = { accountId, accountIds },
-  items,
   header,
   empty,
   hiddenAccountLabel,
@@ -48,7 +45,7 @@ export function TransactionList({
   onRefresh,
 }: TransactionListProps): ReactElement {
   const [minTransactionCount, setMinTransactionCount] = useState(PAGE_SIZE);
-  const data = items ?? listTransactionItems(ledger, filter, minTransactionCount);
+  const data = listTransactionItems(ledger, filter, minTransactionCount);
 
   // New results start at the top. Mounting a new list for them would not reuse its rows.
   const listRef = useRef<FlashListRef<TransactionListItem>>(null);

@@ -26,11 +26,13 @@ export class OutboxSender {
   constructor(private readonly options: SenderOptions) {}
 
   listUnsentEntries(): OutboxEntry[] {
-    return this.options.outbox.listQueuedEntries().filter((entry) => !this.isAccepted(entry));
+    return this.options.outbox.entries.filter((entry) => isUnsent(entry, this.acceptedRequestIds));
   }
 
   listAcceptedEntries(): OutboxEntry[] {
-    return this.options.outbox.listQueuedEntries().filter((entry) => this.isAccepted(entry));
+    return this.options.outbox
+      .listQueuedEntries()
+      .filter(({ clientRequestId }) => this.acceptedRequestIds.has(clientRequestId));
   }
 
   clearAcceptedRequestIds(): void {
@@ -104,8 +106,9 @@ export class OutboxSender {
     }));
     this.options.onRejected(error);
   }
+}
 
-  private isAccepted(entry: OutboxEntry): boolean {
-    return this.acceptedRequestIds.has(entry.clientRequestId);
-  }
+/** Whether the server has neither accepted nor refused `entry`. */
+export function isUnsent(entry: OutboxEntry, acceptedRequestIds: ReadonlySet<string>): boolean {
+  return !entry.rejection && !acceptedRequestIds.has(entry.clientRequestId);
 }
