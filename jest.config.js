@@ -11,6 +11,8 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
+const setupFilesAfterEnv = ['<rootDir>/src/testing/setupLocale.ts'];
+
 // Component tests (.tsx) run once for each phone platform. Logic tests (.ts) run once, in Node.
 const platformProjects = ['ios', 'android'].map((platform) => ({
   displayName: platform,
@@ -19,7 +21,7 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   testMatch: ['**/*.test.tsx'],
   // Animations and retries advance only while a test waits, so none outlives its test.
   fakeTimers: { enableGlobally: true },
-  setupFilesAfterEnv: ['<rootDir>/src/testing/setupNativeMocks.ts'],
+  setupFilesAfterEnv: [...setupFilesAfterEnv, '<rootDir>/src/testing/setupNativeMocks.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
 }));
 
@@ -33,6 +35,7 @@ module.exports = {
       testEnvironment: '<rootDir>/src/testing/timeZoneEnvironment.js',
       roots: ['<rootDir>/src', '<rootDir>/dev'],
       testMatch: ['**/*.test.ts'],
+      setupFilesAfterEnv,
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
     },
     ...platformProjects,

@@ -33,7 +33,7 @@ test.each([
   ['an incoming transfer', { transactions: [buildTransfer(bank, wallet)] }, true],
   ['a rule', { recurringRules: [buildRecurringRule(wallet)] }, true],
   ['a loan', { loans: [walletLoan] }, true],
-])('whether an account that %s refers to is in use', (_, records, expected) => {
+])('an account is in use only if a record refers to it: %s', (_, records, expected) => {
   expect(isAccountInUse(buildAccountLedger(records), wallet.id)).toBe(expected);
 });
 
@@ -46,7 +46,7 @@ test.each([
     { transactions: [buildTransaction(bank, { isRemittance: true, toAmountMinor: 1 })] },
     true,
   ],
-])('whether a currency that %s has is in use', (_, records, expected) => {
+])('a currency is in use only if a record has it: %s', (_, records, expected) => {
   expect(isCurrencyInUse(buildAccountLedger(records), 'INR')).toBe(expected);
 });
 
@@ -99,7 +99,7 @@ test.each([
     true,
   ],
 ])(
-  'whether %s of a private account links an account to private records',
+  'a private record links an account only if it involves that account: %s',
   (_, records, expected) => {
     expect(isLinkedToPrivateRecords(buildAccountLedger(records), wallet.id)).toBe(expected);
   },

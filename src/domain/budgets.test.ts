@@ -53,7 +53,7 @@ test.each([
   ['an adjustment', { isAdjustment: true }, 20_00],
   ['an income', { type: 'income' }, 20_00],
   ['a locked private account', { accountId: privateAccount.id }, 20_00],
-] as const)('the spent amount with 20.00, and 55.00 in %s', (_, fields, spentMinor) => {
+] as const)('only expenses in the scope of a budget count: %s', (_, fields, spentMinor) => {
   expect(listUsages([{ amountMinor: 20_00 }, { amountMinor: 55_00, ...fields }])).toMatchObject([
     { spentMinor },
   ]);

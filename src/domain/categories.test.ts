@@ -19,6 +19,6 @@ test.each([
   [food.id, food],
   ['deleted', null],
   [null, null],
-])('the top-level category of %j', (categoryId, expected) => {
+])('the category id %j resolves to its top-level category, or to null', (categoryId, expected) => {
   expect(findTopLevelCategory(categories, categoryId)).toBe(expected);
 });

@@ -40,7 +40,7 @@ test.each([
   ['a payment below its interest', { amountMinor: 50_00, interestMinor: 120_00 }, 12_000_00],
   ['an overpayment', { amountMinor: 20_000_00, interestMinor: 120_00 }, 0],
   ['a prepayment', { amountMinor: 500_00, isPrepayment: true }, 11_500_00],
-])('the balance after %s', (_, payment, expected) => {
+])('%s reduces the balance by its principal part', (_, payment, expected) => {
   expect(buildStatus([payment]).remainingMinor).toBe(expected);
 });
 

@@ -105,7 +105,7 @@ test.each([
   ['after missed months', {}, '2027-09-15', [3]],
   ['after its end date', { endDate: '2027-08-01' }, '2027-12-01', [2]],
   ['while paused', { status: 'paused' }, '2027-09-15', []],
-] as const)('the due occurrences of a rule %s', (_, fields, today, expectedCounts) => {
+] as const)('a rule offers each occurrence that is due %s', (_, fields, today, expectedCounts) => {
   const items = listDueItems(buildRuleLedger({ ...rent, ...fields }), today);
 
   expect(items.map(({ dueCount }) => dueCount)).toEqual(expectedCounts);

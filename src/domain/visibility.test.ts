@@ -133,7 +133,7 @@ test.each([
   ['a public account', bank.id, false],
   ['a private account', privateAccount.id, true],
   ['a hidden account', HIDDEN_ACCOUNT_ID, true],
-])('usesPrivateAccount of a transfer to %s', (_name, toAccountId, expected) => {
+])('a transfer is private unless both sides are public: to %s', (_name, toAccountId, expected) => {
   const ledger = buildLedger({ accounts: [bank, privateAccount] });
 
   expect(usesPrivateAccount(ledger, { accountId: bank.id, toAccountId })).toBe(expected);

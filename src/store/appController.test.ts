@@ -46,7 +46,7 @@ describe('starting', () => {
   test.each([
     ['queued', NO_REPLY, false],
     ['rejected', buildErrorReply(422, 'invalid_input'), true],
-  ])('handles the draft of a %s write', async (_name, reply, isKept) => {
+  ])('keeps a saved draft only if its write was refused: %s', async (_name, reply, isKept) => {
     const { api, app } = await startStubbedApp();
     api.handleWrite = () => reply;
     await app.session.drafts.put('account', buildDraft({ clientRequestId: 'request' }));

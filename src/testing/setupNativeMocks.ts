@@ -35,7 +35,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
 
 // FlashList's own jestSetup.js does not load in this version.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -2,8 +2,6 @@ import { describeTransaction } from './describeTransaction';
 import { HIDDEN_ACCOUNT_ID } from '../../domain/visibility';
 import { buildAccount, buildLedger, buildLoan, buildTransaction } from '../../testing/factories';
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
-
 const MAIN = buildAccount({ id: 'main', name: 'Main' });
 const HOUSEHOLD = buildAccount({ id: 'household', name: 'Household', currency: 'INR' });
 const LOAN = buildLoan(MAIN, { id: 'loan', name: 'Car' });

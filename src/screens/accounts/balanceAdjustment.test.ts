@@ -1,8 +1,6 @@
 import { createAdjustmentSchema } from './balanceAdjustment';
 import { buildAccount, buildLedger } from '../../testing/factories';
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
-
 function parseAdjustment(accountFields, balance) {
   const account = buildAccount({ openingBalanceMinor: 100_00, ...accountFields });
   const schema = createAdjustmentSchema(

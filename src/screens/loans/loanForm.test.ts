@@ -1,8 +1,6 @@
 import { createLoanSchema } from './loanForm';
 import { buildAccount, buildLedger } from '../../testing/factories';
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
-
 const account = buildAccount();
 const schema = createLoanSchema(buildLedger({ accounts: [account] }));
 

@@ -11,8 +11,6 @@ import {
   buildTransaction,
 } from '../../testing/factories';
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
-
 const bank = buildAccount({ id: 'bank' });
 const ledger = buildLedger({
   accounts: [

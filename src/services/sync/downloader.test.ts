@@ -220,14 +220,17 @@ describe('a restored server', () => {
       {},
       ['server_restored update account'],
     ],
-  ])('handles a record that it %s', async (_name, records, fields, expectedWrites) => {
-    const { api, app } = await startStubbedApp({ accounts: [account] });
-    serveBackup(api, records, fields);
+  ])(
+    'lists a record as lost only if its own copy is older: it %s',
+    async (_name, records, fields, expectedWrites) => {
+      const { api, app } = await startStubbedApp({ accounts: [account] });
+      serveBackup(api, records, fields);
 
-    await app.sync();
+      await app.sync();
 
-    expect(listLostWrites(app)).toEqual(expectedWrites);
-  });
+      expect(listLostWrites(app)).toEqual(expectedWrites);
+    },
+  );
 
   test('receives a write again that it accepted before the restore', async () => {
     const { api, app } = await startStubbedApp();
