@@ -138,3 +138,13 @@ test('a single currency hides the columns, the rate and Sent home', async ({ app
   await expect(app.getText(/rate/)).toBeHidden();
   await expect(app.getButton('Sent home')).toBeHidden();
 });
+
+test('budgets stay reachable without a visible account', async ({ app, user }) => {
+  const { id: categoryId } = await user.createCategory();
+  await user.createRecord('budgets', { categoryId, currency: 'EUR', limitMinor: 100_00 });
+  await app.open(user);
+
+  await app.tap('Budgets');
+
+  await expect(app.getText('0.00 of 100.00 EUR')).toBeVisible();
+});

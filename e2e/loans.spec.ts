@@ -1,3 +1,4 @@
+import { API_URL } from './support/addresses';
 import { getToday } from './support/api';
 import { expect, test } from './support/app';
 import { addMonthsToDate } from '../src/domain/dates';
@@ -5,6 +6,14 @@ import { addMonthsToDate } from '../src/domain/dates';
 async function createAccountWithLoan(user, fields = {}) {
   const account = await user.createAccount({ openingBalanceMinor: 20_000_00 });
   return user.createLoan(account, fields);
+}
+
+async function openPrepaymentForm(app, user) {
+  await createLoan(user);
+  await app.open(user);
+  await app.tap('Loans');
+  await app.tap(/^Car loan/);
+  await app.tap('Pay extra');
 }
 
 async function openLoanForm(app, user) {
@@ -91,4 +100,18 @@ test('a 600-month schedule renders only the rows near the screen', async ({ app,
   const rows = page.getByText(/^Principal .* · Interest/);
   await rows.first().waitFor();
   expect(await rows.count()).toBeLessThan(40);
+});
+
+test('the preview of an extra payment holds while it is being saved', async ({
+  app,
+  user,
+  page,
+}) => {
+  await openPrepaymentForm(app, user);
+  await app.fill('Amount', '12000');
+  await page.route(`${API_URL}/transactions`, () => undefined);
+
+  await Promise.all([page.waitForRequest(`${API_URL}/transactions`), app.tap('Save')]);
+
+  await expect(app.getSheet('Pay extra')).toContainText('Interest saved794.23 EUR');
 });

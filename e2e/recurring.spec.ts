@@ -176,3 +176,22 @@ test('a rule that is rescheduled to a date whose posting was deleted posts again
       recurringRules: [{ nextDue: getDate(7) }],
     });
 });
+
+test('a rule recreated from a refused edit keeps its next date', async ({ app, user }) => {
+  const path = `/recurring-rules/${(await createWeeklyRule(user, getDate(-14))).id}`;
+  await user.request('PATCH', path, { nextDue: getDate(7) });
+  await app.open(user);
+  await app.tap('Recurring');
+  await app.tap(/^Rent/);
+  await app.goOffline();
+  await app.fill('Amount', '320');
+  await app.save();
+  await user.request('DELETE', path);
+  await app.goOnline();
+
+  await app.tap('1 not saved');
+  await app.tap('Reopen: Rent');
+  await app.save();
+
+  expect((await user.sync()).recurringRules).toMatchObject([{ nextDue: getDate(7) }]);
+});

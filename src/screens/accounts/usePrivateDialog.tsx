@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
@@ -27,7 +28,9 @@ export function usePrivateDialog<Value extends string>(): PrivateDialog<Value> {
     choose: (options) => new Promise((resolve) => setDialog({ ...options, resolve })),
     sheet: dialog && (
       <BottomSheet title={dialog.title} onClose={() => close(null)}>
-        <Text color="textSecondary">{dialog.message}</Text>
+        <ScrollView>
+          <Text color="textSecondary">{dialog.message}</Text>
+        </ScrollView>
         {dialog.choices.map(({ value, label, isDestructive }) => (
           <Button
             key={value}
