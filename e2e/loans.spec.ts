@@ -9,7 +9,7 @@ async function createAccountWithLoan(user, fields = {}) {
 }
 
 async function openPrepaymentForm(app, user) {
-  await createLoan(user);
+  await createAccountWithLoan(user);
   await app.open(user);
   await app.tap('Loans');
   await app.tap(/^Car loan/);
@@ -73,12 +73,8 @@ test('a due installment is recorded from Home, and costs net worth only its inte
 });
 
 test('paying extra previews the savings and is not an installment', async ({ app, user }) => {
-  await createAccountWithLoan(user);
-  await app.open(user);
-  await app.tap('Loans');
-  await app.tap(/^Car loan/);
+  await openPrepaymentForm(app, user);
 
-  await app.tap('Pay extra');
   await app.fill('Amount', '12000');
   await expect(app.getSheet('Pay extra')).toContainText(
     'Interest saved794.23 EURTime saved12 months',
