@@ -25,9 +25,11 @@ export function FigureLayout({
       <Column gap="xxs" style={[styles.description, { flexBasis }]}>
         {children}
       </Column>
-      <Column align="flex-end" gap="xxs" style={styles.figures}>
-        {figures}
-      </Column>
+      {figures && (
+        <Column align="flex-end" gap="xxs" style={styles.figures}>
+          {figures}
+        </Column>
+      )}
     </Row>
   );
 }

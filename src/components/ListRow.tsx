@@ -8,6 +8,7 @@ import {
 import { StyleSheet } from 'react-native';
 
 import { Card, Divider } from './Card';
+import { FigureLayout } from './FigureLayout';
 import { Icon, IconDisc, type IconProps } from './Icon';
 import { Column, Row } from './Layout';
 import { SectionHeader } from './SectionHeader';
@@ -71,7 +72,7 @@ export function ListRow({
   const content = (
     <Row gap="md" style={styles.row}>
       {icon && <IconDisc icon={icon} color={isDestructive ? 'danger' : iconColor} size={36} />}
-      <Column fill gap="xxs">
+      <FigureLayout figures={value && <Text color="textSecondary">{value}</Text>}>
         <Text variant="label" color={isDestructive ? 'danger' : 'text'}>
           {title}
         </Text>
@@ -80,12 +81,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-      </Column>
-      {value && (
-        <Text color="textSecondary" maxFontSizeMultiplier={1.2}>
-          {value}
-        </Text>
-      )}
+      </FigureLayout>
       {trailing === undefined ? chevron : trailing}
     </Row>
   );

@@ -35,7 +35,7 @@ export function PeriodSwitcher({
         onPress={() => onStep(-1)}
       />
       <Column fill>
-        <Text variant="heading" align="center" aria-live="polite">
+        <Text variant="heading" align="center" aria-live="polite" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
       </Column>

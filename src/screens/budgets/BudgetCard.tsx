@@ -7,8 +7,9 @@ import { BUDGET_COLORS } from './budgetColors';
 import { Badge, PendingBadge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FigureLayout } from '../../components/FigureLayout';
 import { IconDisc } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { BudgetUsage } from '../../domain/budgets';
@@ -29,12 +30,17 @@ export function BudgetCard({ usage, month }: { usage: BudgetUsage; month: string
       categoryId: category.id,
       currency: budget.currency,
     });
+  const percentage = (
+    <Text color={BUDGET_COLORS[level].text} maxFontSizeMultiplier={1.4} style={styles.percentage}>
+      {t('budgets.percent', { percent: percentUsed })}
+    </Text>
+  );
   return (
     <Card style={styles.card}>
       <Touchable onPress={openTransactions} style={styles.summary}>
         <Row gap="md">
           <IconDisc {...getCategoryIconStyle(category)} size={40} />
-          <Column fill gap="xxs">
+          <FigureLayout figures={percentage}>
             <Text variant="label">{category.name}</Text>
             <Text variant="caption" color="textSecondary">
               {t('budgets.spentOfLimit', {
@@ -42,14 +48,7 @@ export function BudgetCard({ usage, month }: { usage: BudgetUsage; month: string
                 limit: formatMoney(budget.limitMinor, budget.currency),
               })}
             </Text>
-          </Column>
-          <Text
-            color={BUDGET_COLORS[level].text}
-            maxFontSizeMultiplier={1.4}
-            style={styles.percentage}
-          >
-            {t('budgets.percent', { percent: percentUsed })}
-          </Text>
+          </FigureLayout>
         </Row>
         <BudgetBar usage={usage} month={month} />
       </Touchable>

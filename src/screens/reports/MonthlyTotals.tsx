@@ -59,7 +59,9 @@ function TotalRow({ label, amount }: TotalProps): ReactElement {
   return (
     <Row accessible>
       <Column fill>
-        <Text color="textSecondary">{label}</Text>
+        <Text color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
       </Column>
       <Column align="flex-end">
         <ReportFigure amount={amount} maxWidthRatio={0.55} />

@@ -6,8 +6,9 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FigureLayout } from '../../components/FigureLayout';
 import { IconDisc } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScrollScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -73,10 +74,21 @@ function DeviceCard({
   const signOut = isCurrent ? signOutCurrent : signOutOther;
   const isActive = isCurrent || differenceInMinutes(fetchedAt, lastActiveAt) < ACTIVE_NOW_MINUTES;
 
+  const signOutButton = (
+    <Button
+      label={t('sync.signOut')}
+      accessibilityLabel={t('security.devices.signOutNamed', { name })}
+      variant="danger"
+      isCompact
+      isLoading={signOut.isRunning}
+      onPress={signOut.run}
+      style={styles.signOut}
+    />
+  );
   return (
     <Card variant="row">
       <IconDisc icon="phone-portrait-outline" color={isCurrent ? 'accent' : 'textSecondary'} />
-      <Column fill gap="xxs" align="flex-start">
+      <FigureLayout figures={signOutButton}>
         <Row wrap gap="xs">
           <Text variant="heading">{name}</Text>
           {isCurrent && <Badge label={t('security.devices.current')} color="accent" />}
@@ -91,18 +103,9 @@ function DeviceCard({
                 time: formatDistanceStrict(lastActiveAt, fetchedAt, { addSuffix: true }),
               })}
         </Text>
-      </Column>
-      <Button
-        label={t('sync.signOut')}
-        accessibilityLabel={t('security.devices.signOutNamed', { name })}
-        variant="danger"
-        isCompact
-        isLoading={signOut.isRunning}
-        onPress={signOut.run}
-        style={styles.signOut}
-      />
+      </FigureLayout>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ signOut: { maxWidth: '35%', paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ signOut: { paddingHorizontal: spacing.xs } });
