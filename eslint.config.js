@@ -36,6 +36,7 @@ module.exports = defineConfig([
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-named-as-default': 'off',
       'import/order': [
         'error',

@@ -11,8 +11,9 @@ export class FakeBilling implements Billing {
   restorableEntitlements: Entitlement[] = [];
 
   async getEntitlements(): Promise<Entitlement[]> {
-    if (this.mode === 'slow')
+    if (this.mode === 'slow') {
       await new Promise((resolve) => setTimeout(resolve, SLOW_MODE_DELAY_MS));
+    }
     if (this.mode === 'failing') throw new BillingError('unavailable');
     return this.entitlements;
   }

@@ -112,8 +112,9 @@ test('two offline devices that post the same item give one expense', async ({
 
   for (const device of devices) await device.goOnline();
 
-  for (const device of devices)
+  for (const device of devices) {
     await expect(device.getButton(/^Rent/)).not.toContainText('Pending');
+  }
   expect(await user.sync()).toMatchObject({
     transactions: [{ amountMinor: 300_00 }],
     recurringRules: [{ nextDue: getDate(7) }],
@@ -164,8 +165,9 @@ test('a rule that is rescheduled to a date whose posting was deleted posts again
   await expect.poll(() => app.readStorage()).not.toContain('/outbox/');
   await expect.poll(async () => (await user.sync()).transactions).toHaveLength(1);
   await user.request('DELETE', `/transactions/${(await user.sync()).transactions[0].id}`);
-  for (const startDate of [getDate(30), getToday()])
+  for (const startDate of [getDate(30), getToday()]) {
     await user.request('PATCH', `/recurring-rules/${rule.id}`, { startDate, nextDue: startDate });
+  }
 
   await app.tap('Post Rent');
 

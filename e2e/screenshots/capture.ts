@@ -55,8 +55,9 @@ async function listScrollOffsets(page: Page) {
 function scrollContent(page: Page, scrollTop: number) {
   return page.evaluate((top) => {
     let element = document.elementFromPoint(innerWidth / 2, innerHeight * 0.7);
-    while (element && getComputedStyle(element).overflowY !== 'auto')
+    while (element && getComputedStyle(element).overflowY !== 'auto') {
       element = element.parentElement;
+    }
     if (!element) return { maxScrollTop: 0, pageHeight: innerHeight };
     element.scrollTop = top;
     const { scrollHeight, clientHeight } = element;

@@ -14,8 +14,9 @@ export function generateEmail() {
 
 async function requestJson(method, path, body?, token?) {
   const response = await sendRequest(method, path, body, token);
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
+  }
   return response.status === 204 ? null : response.json();
 }
 

@@ -47,9 +47,9 @@ export class WriteGenerator {
     const record = pick(listRecords(ledger, collection));
     let write: RecordWrite;
     if (record && action === 'delete') write = buildDeletion(collection, record);
-    else if (record && action === 'update')
+    else if (record && action === 'update') {
       write = this.generateUpdate(collection, record, pick(DATES));
-    else write = this.generateCreation(ledger, collection, pick);
+    } else write = this.generateCreation(ledger, collection, pick);
     return { write, clientRequestId: randomUUID() };
   }
 
@@ -57,10 +57,12 @@ export class WriteGenerator {
     const [account, category, loan] = ['accounts', 'categories', 'loans'].map((name) =>
       pick(listRecords(ledger, name)),
     );
-    if (!account && collection !== 'accounts')
+    if (!account && collection !== 'accounts') {
       return this.generateCreation(ledger, 'accounts', pick);
-    if (!category && collection === 'budgets')
+    }
+    if (!category && collection === 'budgets') {
       return this.generateCreation(ledger, 'categories', pick);
+    }
 
     const record = {
       accounts: () => factories.buildAccount(),

@@ -38,9 +38,9 @@ export class Drafts {
     for (const [formKey, text] of await scope.readAll()) {
       const draft = parseStoredValue(text, draftSchema);
       const isExpired = Date.now() - (draft?.storedAt ?? Infinity) > MAX_AGE_MS;
-      if (draft && !isExpired && !queuedRequestIds.has(draft.clientRequestId))
+      if (draft && !isExpired && !queuedRequestIds.has(draft.clientRequestId)) {
         drafts.set(formKey, draft);
-      else obsoleteKeys.push(formKey);
+      } else obsoleteKeys.push(formKey);
     }
     await scope.remove(...obsoleteKeys);
     return new Drafts(scope, drafts);

@@ -19,8 +19,9 @@ function listRequestIds(outbox: Outbox) {
 
 test('entries keep their order across restarts, beyond nine and before the first', async () => {
   const storage = new MemoryStorage();
-  for (const requestId of 'defghijklmn')
+  for (const requestId of 'defghijklmn') {
     await (await openOutbox(storage)).append(buildEntry(requestId));
+  }
   await (await openOutbox(storage)).prepend([buildEntry('b'), buildEntry('c')]);
   await (await openOutbox(storage)).prepend([buildEntry('a')]);
 

@@ -107,8 +107,9 @@ export class RecordCache {
     }
     const storedMonths = stored.transactionsByMonth;
     for (const [month, transactions] of ledger.transactionsByMonth) {
-      if (transactions !== storedMonths.get(month))
+      if (transactions !== storedMonths.get(month)) {
         entries.push([MONTH_KEY_PREFIX + month, encodeTransactions(transactions)]);
+      }
     }
     await this.scope.writeMany(entries);
 

@@ -60,8 +60,9 @@ export class SharedCache {
       await this.ledgerScope.clear((key) =>
         links.owners.some(({ ownerUid }) => key.startsWith(`${ownerUid}/`)),
       );
-      if (JSON.stringify(links) !== JSON.stringify(await this.readLinks()))
+      if (JSON.stringify(links) !== JSON.stringify(await this.readLinks())) {
         await this.scope.write(LINKS_KEY, links);
+      }
     });
   }
 

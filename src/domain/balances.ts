@@ -8,8 +8,9 @@ export type AmountsByAccount = ReadonlyMap<string, number>;
 /** Returns each account's opening balance plus all its transactions, future ones included. */
 export const getBalances = memoizeByReference((ledger: Ledger): AmountsByAccount => {
   const balances = new Map<string, number>();
-  for (const account of ledger.accounts.values())
+  for (const account of ledger.accounts.values()) {
     balances.set(account.id, account.openingBalanceMinor);
+  }
   for (const transactions of ledger.transactionsByMonth.values()) {
     sumBalanceChanges(transactions).forEach((changeMinor, accountId) => {
       if (balances.has(accountId)) addAmount(balances, accountId, changeMinor);
@@ -25,8 +26,9 @@ export const sumBalanceChanges = memoizeByReference(
     // At start-up this runs interpreted over every row, where forEach is faster than for-of.
     transactions.forEach((transaction) => {
       addAmount(changes, transaction.accountId, getSignedAmount(transaction));
-      if (transaction.toAccountId)
+      if (transaction.toAccountId) {
         addAmount(changes, transaction.toAccountId, getReceivedAmount(transaction));
+      }
     });
     return changes;
   },

@@ -40,18 +40,20 @@ export function buildCsvExport(ledger: Ledger): string {
     const source = ledger.accounts.get(transaction.accountId);
     const destination = ledger.accounts.get(transaction.toAccountId ?? '');
     const sides: Side[] = [];
-    if (source)
+    if (source) {
       sides.push({
         account: source,
         otherAccount: destination,
         amountMinor: getSignedAmount(transaction),
       });
-    if (destination)
+    }
+    if (destination) {
       sides.push({
         account: destination,
         otherAccount: source,
         amountMinor: getReceivedAmount(transaction),
       });
+    }
     return sides.map((side) => buildCsvRow(ledger, transaction, side));
   });
   return BYTE_ORDER_MARK + unparse([CSV_COLUMNS, ...rows], { escapeFormulae: FORMULA });

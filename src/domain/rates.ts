@@ -65,10 +65,12 @@ export function convertCurrency(
   rate: (CurrencyPair & { rate: string }) | null,
 ): number | null {
   if (fromCurrency === toCurrency) return amountMinor;
-  if (rate?.base === fromCurrency && rate.quote === toCurrency)
+  if (rate?.base === fromCurrency && rate.quote === toCurrency) {
     return convertAmount(amountMinor, rate.rate);
-  if (rate?.quote === fromCurrency && rate.base === toCurrency)
+  }
+  if (rate?.quote === fromCurrency && rate.base === toCurrency) {
     return divideAmount(amountMinor, rate.rate);
+  }
   return null;
 }
 

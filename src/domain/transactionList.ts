@@ -124,8 +124,9 @@ const getPredicate = memoizeByReference(
     if (categoryId) predicates.push(createCategoryPredicate(categories, categoryId));
     if (currency) predicates.push((row) => row.currency === currency);
     if (type) predicates.push((row) => row.type === type);
-    if (payees && loans && query)
+    if (payees && loans && query) {
       predicates.push(createSearchPredicate({ categories, payees, loans }, query));
+    }
     return predicates.length > 0 ? combinePredicates(predicates) : null;
   },
 );

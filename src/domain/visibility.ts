@@ -30,8 +30,9 @@ export const getVisibleLedger = memoizeByReference(
     const hiddenLoanIds = new Set<string>();
     for (const [month, transactions] of ledger.transactionsByMonth) {
       const visibleMonth = filterMonth(transactions, ledger.accounts, accounts);
-      if (visibleMonth.transactions.length > 0)
+      if (visibleMonth.transactions.length > 0) {
         transactionsByMonth.set(month, visibleMonth.transactions);
+      }
       for (const id of visibleMonth.hiddenLoanIds) hiddenLoanIds.add(id);
     }
 

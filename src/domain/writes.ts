@@ -143,7 +143,8 @@ function toEntryFields<Item extends Entry>(
 }
 
 function isEqual(left: unknown, right: unknown): boolean {
-  if (typeof left !== 'object' || typeof right !== 'object' || !left || !right)
+  if (typeof left !== 'object' || typeof right !== 'object' || !left || !right) {
     return left === right;
+  }
   return Object.entries(left).every(([name, value]) => isEqual(value, Reflect.get(right, name)));
 }

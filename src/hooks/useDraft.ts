@@ -56,10 +56,12 @@ export function useDraft({
     if (isDiscarded.current) return;
     const key = content ? (isPrivate ? PRIVATE_KEY_PREFIX : '') + formKey : undefined;
     const openRoute = isPrivate ? null : { name, params: { ...params } };
-    if (key && content)
+    if (key && content) {
       drafts.put(key, { ...content, openRoute, stackIndex }).catch(ignoreStorageError);
-    if (storedKey.current && storedKey.current !== key)
+    }
+    if (storedKey.current && storedKey.current !== key) {
       drafts.remove(storedKey.current).catch(ignoreStorageError);
+    }
     storedKey.current = key;
   }, [drafts, formKey, content, isPrivate, name, params, stackIndex]);
 

@@ -136,8 +136,9 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
 
   const finishEditing = async (): Promise<void> => {
     await discardDraft();
-    if (params.rejectedSequence !== undefined)
+    if (params.rejectedSequence !== undefined) {
       await session.sync.discardRejectedWrite(params.rejectedSequence);
+    }
     await options.onQueued?.(recordId);
   };
 

@@ -28,7 +28,8 @@ export function useSignOut(): AsyncAction<[]> {
       unreadableEntries.size > 0 ||
       receipts.queue.entries.size > 0 ||
       outbox.some(({ clientRequestId }) => !acceptedRequestIds.has(clientRequestId));
-    if (await confirm(losesEntries ? DATA_LOSS_CONFIRMATION : PLAIN_CONFIRMATION))
+    if (await confirm(losesEntries ? DATA_LOSS_CONFIRMATION : PLAIN_CONFIRMATION)) {
       await controller.signOut();
+    }
   });
 }

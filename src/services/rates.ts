@@ -62,8 +62,9 @@ export class RateService {
         ? rateCache
         : await this.downloadRates(requirement);
       const isRateStale = usableCache === null;
-      if (isRateStale === this.state.isRateStale && (usableCache ?? rateCache) === rateCache)
+      if (isRateStale === this.state.isRateStale && (usableCache ?? rateCache) === rateCache) {
         return;
+      }
       this.state = { rateCache: usableCache ?? rateCache, isRateStale };
       this.onChange(this.state);
     });

@@ -16,8 +16,9 @@ export function keepRatesCurrent(session: UserSession, device: Device): Unsubscr
     runOnResume(device, () => void refreshRates(session)),
     session.store.subscribe((state, previous) => {
       const hasRecovered = hasSyncRecovered(state, previous);
-      if (hasRecovered || serializeRequirement(previous) !== serializeRequirement(state))
+      if (hasRecovered || serializeRequirement(previous) !== serializeRequirement(state)) {
         void refreshRates(session);
+      }
     }),
   ]);
 }

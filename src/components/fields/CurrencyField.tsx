@@ -47,13 +47,14 @@ export function CurrencyField({
       keywords: [code, ...countries].join(' '),
     }))
     .sort((left, right) => compareNames(left.label, right.label));
-  if (isOptional)
+  if (isOptional) {
     options.unshift({
       value: null,
       label: t('setup.noHomeCurrency'),
       icon: 'remove',
       color: 'textSecondary',
     });
+  }
 
   return (
     <>

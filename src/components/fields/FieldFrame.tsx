@@ -72,8 +72,9 @@ export function FieldFrame({
 export function FieldError({ message }: { message: string }): ReactElement {
   useEffect(() => {
     // VoiceOver has no live regions.
-    if (Platform.OS === 'ios')
+    if (Platform.OS === 'ios') {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
   }, [message]);
 
   return (

@@ -19,8 +19,9 @@ export function ProfileCurrencyControl({
   const { hostCurrency, homeCurrency } = useProfile();
   if (!homeCurrency && value === hostCurrency) return null;
   const options = [{ value: hostCurrency, label: `${t('common.host')} · ${hostCurrency}` }];
-  if (homeCurrency)
+  if (homeCurrency) {
     options.push({ value: homeCurrency, label: `${t('common.home')} · ${homeCurrency}` });
+  }
   const isRemoved = value !== hostCurrency && value !== homeCurrency;
   return (
     <FieldFrame

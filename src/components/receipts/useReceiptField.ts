@@ -57,9 +57,9 @@ export function useSaveReceipt(): (
     const entry = queue.entries.get(transactionId);
     try {
       // Removing a refused photo must not delete the receipt that it failed to replace.
-      if (change.receiptId === null && entry?.rejectionCode)
+      if (change.receiptId === null && entry?.rejectionCode) {
         await sender.discard(transactionId, entry);
-      else await sender.enqueue(transactionId, change);
+      } else await sender.enqueue(transactionId, change);
     } catch {
       showToast('error', t('receipts.rejected', { reason: t('errors.storage') }));
     }

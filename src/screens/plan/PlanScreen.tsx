@@ -50,7 +50,7 @@ function PlanStatus({ billing }: { billing: Billing }): ReactElement {
   const restore = useAsyncAction(() => updateEntitlements(billing.restore(), t('plan.restored')));
 
   if (query.isPending) return <Skeleton rowCount={2} />;
-  if (query.isError)
+  if (query.isError) {
     return (
       <ErrorState
         title={t('plan.loadFailed')}
@@ -58,7 +58,8 @@ function PlanStatus({ billing }: { billing: Billing }): ReactElement {
         onRetry={() => void query.refetch()}
       />
     );
-  if (isSupporter(query.data))
+  }
+  if (isSupporter(query.data)) {
     return (
       <EmptyState
         icon="heart"
@@ -67,6 +68,7 @@ function PlanStatus({ billing }: { billing: Billing }): ReactElement {
         message={t('plan.supporterMessage')}
       />
     );
+  }
   return (
     <EmptyState icon="heart-outline" title={t('plan.free')} message={t('plan.freeMessage')}>
       <Button

@@ -49,8 +49,9 @@ export function PinFlow({ purpose, onCompleted }: PinFlowProps): ReactElement {
   };
   const completeWithNewPin = async (hashedPin: HashedPin): Promise<void> => {
     await sync.sync();
-    if (selectPinHash(store.getState()) !== hashedPin.pinHash)
+    if (selectPinHash(store.getState()) !== hashedPin.pinHash) {
       throw new ApiError(null, 'network', 'The profile with the new pinHash was not downloaded');
+    }
     await privateSpace.attempts.clear();
     showToast('success', t('privateSpace.pad.saved'));
     complete();

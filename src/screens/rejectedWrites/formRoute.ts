@@ -26,13 +26,15 @@ export function isLostInRestore({ rejection }: OutboxEntry): boolean {
 /** Returns the form in which a refused write can be corrected, or null if it can only be repeated. */
 export function buildFormRoute(entry: OutboxEntry, ledger: Ledger): FormRoute | null {
   const { write, sequence: rejectedSequence, clientRequestId } = entry;
-  if (write.action === 'saveProfile' || write.action === 'delete' || isLostInRestore(entry))
+  if (write.action === 'saveProfile' || write.action === 'delete' || isLostInRestore(entry)) {
     return null;
+  }
 
   const { collection, id } = write;
   const name = FORM_NAMES[collection];
-  if (findRecord(ledger, collection, id))
+  if (findRecord(ledger, collection, id)) {
     return { name, params: { id, preset: write.fields, rejectedSequence } };
+  }
 
   const params = { preset: getWrittenFields<Collection>(write), rejectedSequence };
   // Other refused writes may refer to a new record's id. The id of a deleted one is never reused.

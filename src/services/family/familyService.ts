@@ -127,8 +127,9 @@ export class FamilyService {
       const page: SharedPage = (await this.api.get(`/shared/${ownerUid}`, config)).data;
       if (signal.aborted) return;
       // An account that is no longer shared must not stay on screen while later pages download.
-      if (cursor === null && page.hasMore && this.hasUnsharedAccount(ownerUid, page))
+      if (cursor === null && page.hasMore && this.hasUnsharedAccount(ownerUid, page)) {
         this.setLedger(ownerUid, null);
+      }
       pages.push(page);
       cursor = page.nextCursor;
     } while (cursor !== null);

@@ -60,9 +60,9 @@ export class ReceiptSender {
         if (error instanceof ApiError && error.affectsAllRequests) break;
       }
     }
-    if (failure && !this.isClosed)
+    if (failure && !this.isClosed) {
       this.backoff.schedule(() => void this.send(), failure.retryAfterMs);
-    else this.backoff.reset();
+    } else this.backoff.reset();
   }
 
   private async processEntry(transactionId: string, entry: ReceiptQueueEntry): Promise<void> {

@@ -39,8 +39,9 @@ export async function sendWrite(
   api: ApiClient,
   { write, clientRequestId, resetCount, queuedAt }: OutboxEntry,
 ): Promise<unknown> {
-  if (write.action === 'saveProfile')
+  if (write.action === 'saveProfile') {
     return api.put('/profile', { ...write.fields, clientRequestId, resetCount });
+  }
 
   const recordPath = `${PATHS[write.collection]}/${write.id}`;
   if (write.action === 'delete') return api.delete(recordPath);

@@ -163,8 +163,9 @@ export class SyncEngine {
     const acceptedEntries = this.sender.listAcceptedEntries();
     if (acceptedEntries.length > 0) {
       const writes = acceptedEntries.map(({ write }) => write);
-      for (const write of buildRepostWrites(cache.ledger, writes, generateId))
+      for (const write of buildRepostWrites(cache.ledger, writes, generateId)) {
         await this.enqueue(write, generateId());
+      }
       await onConfirmed(this.sender.acceptedRequestIds);
       await outbox.remove(acceptedEntries);
     }
