@@ -158,6 +158,17 @@ describe('locking', () => {
     expect(app.state.isUnlocked).toBe(expected);
   });
 
+  test('backgrounding locks again although an exempt action never settled', async () => {
+    const { app, space, setForeground } = await startWithPin();
+    void space.runWithoutLocking(() => createDeferred().promise);
+    jest.setSystemTime(Date.now() + 120_000);
+    space.unlock();
+
+    setForeground(false);
+
+    expect(app.state.isUnlocked).toBe(false);
+  });
+
   test('backgrounding locks again after an exempt action has failed', async () => {
     const { app, space, setForeground } = await startWithPin();
     space.unlock();

@@ -20,7 +20,7 @@ export class PrivateSpace {
   private isUnlocked = false;
   private isInForeground = true;
   private isPreviewCovered = false;
-  private exemptActionCount = 0;
+  private exemptionEndTime = 0;
   private lastActivityTime = 0;
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -80,18 +80,19 @@ export class PrivateSpace {
    * idle timeout still applies.
    */
   async runWithoutLocking<Result>(action: () => Promise<Result>): Promise<Result> {
-    this.exemptActionCount += 1;
+    // The exemption expires, because Android can destroy the activity and never settle `action`.
+    this.exemptionEndTime = Date.now() + IDLE_TIMEOUT_MS;
     try {
       return await action();
     } finally {
-      this.exemptActionCount -= 1;
+      this.exemptionEndTime = 0;
       this.lockIfIdle();
     }
   }
 
   handleForegroundChange(isInForeground: boolean): void {
     this.isInForeground = isInForeground;
-    if (!isInForeground && this.exemptActionCount === 0) this.lock();
+    if (!isInForeground && Date.now() >= this.exemptionEndTime) this.lock();
     this.lockIfIdle();
     this.updatePreviewCover();
   }
