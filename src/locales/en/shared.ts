@@ -44,7 +44,7 @@ export const shared = {
   leaveTitle: 'Stop viewing these accounts?',
   endLinkMessage: 'To see them later, you will need a new invitation from %{email}.',
   noLongerShared: 'That account is no longer shared with you.',
-  otherAccount: 'Another account',
+  otherAccount: 'another account',
   noTransactionsTitle: 'No transactions yet',
   noTransactionsMessage: 'They will appear here as soon as they are entered.',
   ownMoneyTitle: 'Track your own money',
