@@ -12,11 +12,11 @@ import { loans } from './loans';
 import { payees } from './payees';
 import { privacy } from './privacy';
 import { privateSpace } from './privateSpace';
+import { receipts } from './receipts';
 import { recurring } from './recurring';
 import { rejectedWrites } from './rejectedWrites';
-import { security } from './security';
 import { reports } from './reports';
-import { receipts } from './receipts';
+import { security } from './security';
 import { settings } from './settings';
 import { setup } from './setup';
 import { shared } from './shared';
@@ -42,12 +42,12 @@ export const en = {
   plan,
   privacy,
   privateSpace,
+  receipts,
   recurring,
   rejectedWrites,
-  security,
   reports,
+  security,
   settings,
-  receipts,
   setup,
   shared,
   sync,
