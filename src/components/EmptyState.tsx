@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { t } from '../locales';
 import { Button } from './Button';
@@ -9,6 +9,9 @@ import { Text } from './Text';
 import type { ColorName } from '../theme/colors';
 import type { IconName } from '../theme/icons';
 import { spacing } from '../theme/tokens';
+
+/** Below this, the full-size icon would push the action under the tab bar. */
+const SHORT_WINDOW_HEIGHT = 640;
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -25,9 +28,10 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <Column gap="md" align="center" justify="center" style={styles.container}>
-      <IconDisc icon={icon} color={color} size={104} />
+      <IconDisc icon={icon} color={color} size={isShortWindow ? 64 : 104} />
       <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>
